@@ -1,0 +1,12 @@
+import { z } from 'zod';
+
+/** Lower-cased because PostgreSQL returns UUIDs in lower case. */
+export const uuidSchema = z.guid().toLowerCase();
+
+/** `z.coerce.number()` would read an empty string as 0. */
+export const integerStringSchema = z
+  .string()
+  .regex(/^\d{1,15}$/, 'Expected a non-negative integer')
+  .transform(Number);
+
+export const bookKindSchema = z.enum(['memoir', 'familyHistory', 'livedExperience', 'novel']).meta({ id: 'BookKind' });

@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+
+import supertest from 'supertest';
+import { afterAll } from 'vitest';
+
+import { RELAXED_RATE_LIMITS } from '../../dev/rateLimits';
+import { findOrCreateAccount } from '../../src/accounts/service';
+import { createApp } from '../../src/app';
+import { createSession } from '../../src/auth/sessions';
+import { startListener } from '../../src/http/listen';
+import { createLogger } from '../../src/logger';
+import { createRateLimiter } from '../../src/rateLimits/rateLimiter';
+import { database } from './database';
+
+const listeners = [];
+
+afterAll(() => Promise.all(listeners.map(listener => listener.close())));
+
+/** Creates a session on a new device, in the account `uid` or in a new account. */
+export async function createSignedInClient(url, { uid, deviceId = randomUUID() } = {}) {
+  uid ??= (await findOrCreateAccount(database, randomUUID())).uid;
+  const token = await createSession(database, uid, deviceId);
+  return { uid, token, deviceId, http: supertest.agent(url).auth(token, { type: 'bearer' }) };
+}
+
+/** Serves the app on the test file's database. `overrides` replaces dependencies of `createApp`. */
+export async function startTestServer({ rateLimits = {}, routerFactories = [], ...overrides } = {}) {
+  const logLines = [];
+  const dependencies = {
+    database,
+    logger: createLogger('info', { write: line => logLines.push(line) }),
+    rateLimiter: createRateLimiter(database, { ...RELAXED_RATE_LIMITS, ...rateLimits }),
+    ...overrides,
+  };
+  const app = createApp(
+    dependencies,
+    routerFactories.map(createRouter => createRouter(dependencies)),
+  );
+  const listener = await startListener(app, 0, '127.0.0.1');
+  listeners.push(listener);
+
+  const url = `http://127.0.0.1:${listener.port}`;
+  return { url, logLines, http: supertest(url), signIn: options => createSignedInClient(url, options) };
+}
