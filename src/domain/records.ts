@@ -75,3 +75,11 @@ export function getStoryId(record: EntityRecord): string {
 export function listChildRecords({ answers, moments, chapters }: Omit<StoryRecords, 'story'>): EntityRecord[] {
   return [...answers, ...moments, ...chapters];
 }
+
+/** Returns an answer's text or a chapter's draft, and an empty string for anything else. */
+export function getRecordText(record: EntityRecord | undefined): string {
+  if (record?.entityType === 'chapter') {
+    return record.entity.draft;
+  }
+  return record?.entityType === 'answer' ? record.entity.text : '';
+}

@@ -1,0 +1,7 @@
+import type { Database } from './persistence/database';
+
+export interface AiStores {}
+
+export function createAiStores(_database: Database): AiStores {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { Database } from './persistence/database';
+
+export interface PurchaseStores {}
+
+export function createPurchaseStores(_database: Database): PurchaseStores {
+  return {};
+}
