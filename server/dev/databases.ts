@@ -2,6 +2,8 @@ import { randomBytes } from 'node:crypto';
 
 import pg from 'pg';
 
+import { runWithClient } from '../src/db/runWithClient';
+
 export const DEV_DATABASE_URL = process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432/quillstep';
 
 function getDatabaseName(databaseUrl: string): string {
@@ -20,13 +22,7 @@ function replaceDatabaseName(databaseUrl: string, databaseName: string): string 
 
 /** Runs `statement` in the `postgres` database of the server that `databaseUrl` names. */
 async function runMaintenanceQuery(databaseUrl: string, statement: string, values?: string[]): Promise<pg.QueryResult> {
-  const client = new pg.Client(replaceDatabaseName(databaseUrl, 'postgres'));
-  await client.connect();
-  try {
-    return await client.query(statement, values);
-  } finally {
-    await client.end();
-  }
+  return runWithClient(replaceDatabaseName(databaseUrl, 'postgres'), client => client.query(statement, values));
 }
 
 export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {

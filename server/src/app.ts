@@ -1,33 +1,56 @@
-import express, { type Express } from 'express';
+import compression from 'compression';
+import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
 
 import { createAccountRouter } from './accounts/routes';
+import type { Mailer } from './auth/mailer';
+import { createAuthRouter } from './auth/routes';
 import type { Database } from './db/database';
+import { createExportRouter } from './export/routes';
 import { createHealthRouter } from './health/routes';
 import { requireSession } from './middleware/authenticate';
 import { handleErrors, rejectUnknownRoute } from './middleware/handleErrors';
 import { logRequests } from './middleware/logRequests';
 import { parseJsonBody } from './middleware/parseJsonBody';
 import type { RateLimiter } from './rateLimits/rateLimiter';
-
-const MAX_BODY_BYTES = 4_000_000;
+import { createRemoteConfigRouter } from './remoteConfig/routes';
+import type { RemoteConfig } from './remoteConfig/schemas';
+import { MAX_SYNC_REQUEST_BYTES } from './sync/limits';
+import { createSyncRouter } from './sync/routes';
 
 export interface AppDependencies {
   database: Database;
   logger: Logger;
   rateLimiter: RateLimiter;
+  mailer: Mailer;
+  emailHashKey: string;
+  remoteConfig: RemoteConfig;
+  trustedProxyCount: number;
 }
 
+const disableCaching: RequestHandler = (_request, response, next) => {
+  response.set('Cache-Control', 'no-store');
+  next();
+};
+
 export function createApp(dependencies: AppDependencies, extraRouters: express.Router[] = []): Express {
-  const { database, logger } = dependencies;
+  const { database, logger, trustedProxyCount } = dependencies;
   const app = express();
-  app.use(logRequests(logger), helmet());
+  app.set('trust proxy', trustedProxyCount);
+  app.set('etag', false);
+  app.use(logRequests(logger), helmet(), disableCaching, compression());
 
-  app.use(createHealthRouter(dependencies));
+  app.use(createHealthRouter(dependencies), createRemoteConfigRouter(dependencies), createAuthRouter(dependencies));
 
-  app.use(requireSession(database), parseJsonBody(MAX_BODY_BYTES));
-  app.use(...extraRouters, createAccountRouter(dependencies));
+  // Authentication comes first, so that no anonymous client has a large body parsed.
+  app.use(requireSession(database), parseJsonBody(MAX_SYNC_REQUEST_BYTES));
+  app.use(
+    ...extraRouters,
+    createSyncRouter(dependencies),
+    createAccountRouter(dependencies),
+    createExportRouter(dependencies),
+  );
 
   app.use(rejectUnknownRoute, handleErrors(logger));
   return app;

@@ -12,7 +12,7 @@ export const serverConfigSchema = databaseConfigSchema.extend({
   HOST: z.string().optional(),
   PORT: integerStringSchema.pipe(z.number().max(65_535)).default(3000),
   TRUSTED_PROXY_COUNT: integerStringSchema.default(0),
-  LOG_LEVEL: z.enum(['info', 'warn', 'error']).default('info'),
+  LOG_LEVEL: z.enum(['info', 'warn']).default('info'),
   EMAIL_HASH_KEY: z.string().min(32),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),

@@ -1,9 +1,11 @@
 import { Router } from 'express';
+import type { Logger } from 'pino';
 
 import type { Database } from '../db/database';
 import type { RouteDefinition, RouteResponse } from '../http/route';
 import { getAccount } from './getAccount';
 import { accountSchema } from './schemas';
+import { deleteAccount } from './service';
 
 const getAccountRoute = {
   method: 'get',
@@ -13,13 +15,27 @@ const getAccountRoute = {
   responseSchema: accountSchema,
 } satisfies RouteDefinition;
 
-export const accountRoutes = [getAccountRoute];
+const deleteAccountRoute = {
+  method: 'post',
+  path: '/account/delete',
+  operationId: 'deleteAccount',
+  summary: 'Erase the account and everything stored for it',
+} satisfies RouteDefinition;
 
-export function createAccountRouter({ database }: { database: Database }): Router {
+export const accountRoutes = [getAccountRoute, deleteAccountRoute];
+
+export function createAccountRouter({ database, logger }: { database: Database; logger: Logger }): Router {
   const router = Router();
 
   router.get(getAccountRoute.path, async (request, response: RouteResponse<typeof getAccountRoute>) => {
     response.json(await getAccount(database, request.session.uid));
+  });
+
+  router.post(deleteAccountRoute.path, async (request, response) => {
+    await deleteAccount(database, request.session.uid);
+    // An operator who restores a backup repeats the deletions from these lines, so no LOG_LEVEL hides them.
+    logger.warn({ uid: request.session.uid }, 'Account deleted');
+    response.sendStatus(204);
   });
 
   return router;

@@ -3,7 +3,7 @@ import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
-const CONNECTION_TIMEOUT_MS = 10_000;
+export const CONNECTION_TIMEOUT_MS = 10_000;
 // Releases the row locks of an instance that vanished without closing its connections.
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
 import { afterAll } from 'vitest';
 
+import { createFakeMailer } from '../../dev/fakeMailer';
 import { RELAXED_RATE_LIMITS } from '../../dev/rateLimits';
 import { findOrCreateAccount } from '../../src/accounts/service';
 import { createApp } from '../../src/app';
@@ -10,7 +11,8 @@ import { createSession } from '../../src/auth/sessions';
 import { startListener } from '../../src/http/listen';
 import { createLogger } from '../../src/logger';
 import { createRateLimiter } from '../../src/rateLimits/rateLimiter';
-import { database } from './database';
+import { loadRemoteConfig } from '../../src/remoteConfig/loadRemoteConfig';
+import { database, EMAIL_HASH_KEY } from './database';
 
 const listeners = [];
 
@@ -26,10 +28,15 @@ export async function createSignedInClient(url, { uid, deviceId = randomUUID() }
 /** Serves the app on the test file's database. `overrides` replaces dependencies of `createApp`. */
 export async function startTestServer({ rateLimits = {}, routerFactories = [], ...overrides } = {}) {
   const logLines = [];
+  const mailer = createFakeMailer();
   const dependencies = {
     database,
     logger: createLogger('info', { write: line => logLines.push(line) }),
     rateLimiter: createRateLimiter(database, { ...RELAXED_RATE_LIMITS, ...rateLimits }),
+    mailer,
+    emailHashKey: EMAIL_HASH_KEY,
+    remoteConfig: await loadRemoteConfig(undefined),
+    trustedProxyCount: 0,
     ...overrides,
   };
   const app = createApp(
@@ -40,5 +47,5 @@ export async function startTestServer({ rateLimits = {}, routerFactories = [], .
   listeners.push(listener);
 
   const url = `http://127.0.0.1:${listener.port}`;
-  return { url, logLines, http: supertest(url), signIn: options => createSignedInClient(url, options) };
+  return { url, logLines, mailer, http: supertest(url), signIn: options => createSignedInClient(url, options) };
 }

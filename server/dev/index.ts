@@ -1,0 +1,44 @@
+import { parseConfig, serverConfigSchema } from '../src/config';
+import { createDatabase } from '../src/db/database';
+import { migrateDatabase } from '../src/db/migrate';
+import { createLogger } from '../src/logger';
+import { createRateLimiter } from '../src/rateLimits/rateLimiter';
+import { loadRemoteConfig } from '../src/remoteConfig/loadRemoteConfig';
+import { runMain } from '../src/runMain';
+import { runServer } from '../src/runServer';
+import { createDevApp, type DevDependencies } from './createDevApp';
+import { createDatabaseIfMissing, DEV_DATABASE_URL } from './databases';
+import { createFakeMailer } from './fakeMailer';
+import { RELAXED_RATE_LIMITS } from './rateLimits';
+
+// The dev routes reveal sign-in codes, so no setting changes this.
+const HOST = '127.0.0.1';
+
+runMain(async () => {
+  const config = parseConfig(serverConfigSchema.omit({ HOST: true, SMTP_URL: true, MAIL_FROM: true }), {
+    EMAIL_HASH_KEY: 'development-key-for-local-databases-only',
+    LOG_LEVEL: 'warn',
+    ...process.env,
+    DATABASE_URL: DEV_DATABASE_URL,
+  });
+  await createDatabaseIfMissing(config.DATABASE_URL);
+  await migrateDatabase(config.DATABASE_URL);
+
+  const logger = createLogger(config.LOG_LEVEL);
+  const database = createDatabase(config.DATABASE_URL, logger, config.DATABASE_POOL_SIZE);
+  const dependencies: DevDependencies = {
+    database,
+    logger,
+    rateLimiter: createRateLimiter(database, RELAXED_RATE_LIMITS),
+    mailer: createFakeMailer((email, code) => console.log(`Sign-in code for ${email}: ${code}`)),
+    emailHashKey: config.EMAIL_HASH_KEY,
+    remoteConfig: await loadRemoteConfig(config.REMOTE_CONFIG_PATH),
+    trustedProxyCount: config.TRUSTED_PROXY_COUNT,
+  };
+
+  await runServer(createDevApp(dependencies), dependencies, {
+    port: config.PORT,
+    host: HOST,
+    onListening: port => console.log(`Development server listening on http://${HOST}:${port}`),
+  });
+});

@@ -1,0 +1,48 @@
+import { getAccount } from '../accounts/getAccount';
+import { findOrCreateAccount } from '../accounts/service';
+import type { Database } from '../db/database';
+import { ApiError } from '../errors';
+import { computeHmac } from '../hash';
+import type { RateLimiter } from '../rateLimits/rateLimiter';
+import type { Mailer } from './mailer';
+import { normalizeEmail } from './normalizeEmail';
+import type { SessionRequest, SessionResponse } from './schemas';
+import { createSession } from './sessions';
+import { generateSignInCode, redeemSignInCode, storeSignInCode } from './signInCodes';
+
+export interface AuthDependencies {
+  database: Database;
+  rateLimiter: RateLimiter;
+  mailer: Mailer;
+  emailHashKey: string;
+}
+
+function hashCode(emailHashKey: string, email: string, code: string): string {
+  return computeHmac(emailHashKey, `${email}:${code}`);
+}
+
+export async function requestSignInCode(dependencies: AuthDependencies, emailInput: string): Promise<void> {
+  const { database, rateLimiter, mailer, emailHashKey } = dependencies;
+  const email = normalizeEmail(emailInput);
+  const emailHash = computeHmac(emailHashKey, email);
+  await rateLimiter.consume('signInCodeByEmail', emailHash);
+
+  const code = generateSignInCode();
+  await storeSignInCode(database, emailHash, hashCode(emailHashKey, email, code));
+  try {
+    await mailer.sendSignInCode(email, code);
+  } catch (cause) {
+    throw new ApiError('mail_unavailable', 'The mail server did not accept the message', { cause });
+  }
+}
+
+export async function signIn(dependencies: AuthDependencies, request: SessionRequest): Promise<SessionResponse> {
+  const { database, emailHashKey } = dependencies;
+  const email = normalizeEmail(request.email);
+  const emailHash = computeHmac(emailHashKey, email);
+  await redeemSignInCode(database, emailHash, hashCode(emailHashKey, email, request.code));
+
+  const { uid, isNewAccount } = await findOrCreateAccount(database, emailHash);
+  const token = await createSession(database, uid, request.deviceId);
+  return { token, account: await getAccount(database, uid), isNewAccount };
+}

@@ -1,0 +1,11 @@
+import type { Request } from 'express';
+import ipaddr from 'ipaddr.js';
+
+/** Returns the client's IPv4 address, or its IPv6 /64 network, because one subscriber can use every address in that. */
+export function getClientNetwork({ ip = '' }: Request): string {
+  if (!ipaddr.IPv6.isValid(ip)) {
+    return ip;
+  }
+  const address = ipaddr.process(ip);
+  return (address.kind() === 'ipv4' ? address : ipaddr.IPv6.networkAddressFromCIDR(`${ip}/64`)).toString();
+}

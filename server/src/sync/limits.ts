@@ -1,0 +1,10 @@
+// The app's src/constants/limits.ts holds the same values.
+export const MAX_TITLE_LENGTH = 120;
+export const MAX_MOMENT_TITLE_LENGTH = 200;
+export const MAX_NAME_LENGTH = 120;
+export const MAX_QUESTION_LENGTH = 500;
+export const MAX_ENTITIES_PER_STORY = { chapter: 500, answer: 5_000, moment: 5_000 } as const;
+export const MAX_SYNCED_TEXT_LENGTH = 200_000;
+export const MAX_SYNC_REQUEST_CHANGES = 200;
+export const MAX_SYNC_REQUEST_BYTES = 4_000_000;
+export const MAX_ACCOUNT_BYTES = 50_000_000;
