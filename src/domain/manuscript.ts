@@ -13,6 +13,7 @@ export interface ManuscriptChapter {
 
 /** The book as a reader gets it: what the Reader shows and what every export format typesets. */
 export interface Manuscript {
+  storyId: string;
   title: string;
   authorName: string | null;
   kind: BookKind;
@@ -22,6 +23,7 @@ export interface Manuscript {
 
 // Unicode's mandatory line breaks. Text pasted from a word processor holds the rarer ones.
 const LINE_BREAK_PATTERN = /[\n\v\f\r\u0085\u2028\u2029]/;
+const SCENE_BREAK_PATTERN = /^[-*#~•⁂–—_\s]+$/;
 const NUMBER_WORDS =
   'one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|\\w+teen|twenty|thirty|forty|fifty';
 const NUMBERED_TITLE_PATTERN = new RegExp(`^chapter\\s+(\\d+|[ivx]+|${NUMBER_WORDS})\\b`, 'i');
@@ -54,6 +56,7 @@ function createManuscriptChapter(chapter: Chapter, index: number): ManuscriptCha
 
 export function createManuscript({ story, chapters }: Pick<StoryContent, 'story' | 'chapters'>): Manuscript {
   return {
+    storyId: story.id,
     title: joinLines(story.title) || 'Untitled',
     authorName: joinLines(story.authorName ?? '') || null,
     kind: story.kind,
@@ -65,4 +68,9 @@ export function createManuscript({ story, chapters }: Pick<StoryContent, 'story'
 /** The label and title on one line, such as "Chapter 4: A Room of Our Own". */
 export function formatChapterHeading({ label, title }: ManuscriptChapter): string {
   return label === null ? title : `${label}: ${title}`;
+}
+
+/** True for a line of ornaments, such as `* * *`, which is typeset centred. */
+export function isSceneBreak(paragraph: string): boolean {
+  return SCENE_BREAK_PATTERN.test(paragraph);
 }
