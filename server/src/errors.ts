@@ -20,6 +20,20 @@ const STATUS_BY_ERROR_CODE = {
   too_many_changes: 413,
 
   insufficient_credits: 402,
+  duplicate_request: 409,
+  chapter_too_long: 413,
+  ai_failed: 502,
+  ai_unavailable: 503,
+
+  unknown_referral_code: 404,
+  self_referral: 422,
+  already_referred: 409,
+
+  purchase_pending: 409,
+  purchase_invalid: 422,
+  purchase_owned_by_another_account: 409,
+  purchase_not_assignable: 422,
+  store_unavailable: 503,
 } as const;
 
 export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;

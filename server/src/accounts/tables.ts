@@ -11,8 +11,6 @@ export const accounts = pgTable('accounts', {
   syncedBytes: bigint('synced_bytes', { mode: 'number' }).notNull().default(0),
   freeCredits: integer('free_credits').notNull().default(INITIAL_FREE_CREDITS),
   packCredits: integer('pack_credits').notNull().default(0),
-  planCredits: integer('plan_credits').notNull().default(0),
-  planRenewsAt: timestamp('plan_renews_at', { withTimezone: true }),
   referralCode: text('referral_code').notNull().unique(),
   /** The referral code that this account claimed. */
   referredBy: text('referred_by'),

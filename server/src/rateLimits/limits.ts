@@ -8,7 +8,7 @@ export const DEFAULT_RATE_LIMITS = {
   exportByAccount: { maxRequests: 10, windowSeconds: HOUR_SECONDS },
   storyRemovalByAccount: { maxRequests: 200, windowSeconds: HOUR_SECONDS },
 
-  aiRequestByAccount: { maxRequests: 10, windowSeconds: MINUTE_SECONDS },
+  aiRequestByAccount: { maxRequests: 60, windowSeconds: HOUR_SECONDS },
   referralClaimByAccount: { maxRequests: 10, windowSeconds: HOUR_SECONDS },
   purchaseByAccount: { maxRequests: 60, windowSeconds: MINUTE_SECONDS },
 };
