@@ -1,0 +1,15 @@
+import { KeyboardController, KeyboardEvents } from 'react-native-keyboard-controller';
+
+import type { SoftwareKeyboard } from '../types';
+
+/** The events on which `KeyboardController.isVisible()` changes. */
+const VISIBILITY_EVENTS = ['keyboardWillShow', 'keyboardDidHide'] as const;
+
+export const keyboard: SoftwareKeyboard = {
+  isVisible: () => KeyboardController.isVisible(),
+
+  subscribe(listener) {
+    const subscriptions = VISIBILITY_EVENTS.map(event => KeyboardEvents.addListener(event, listener));
+    return () => subscriptions.forEach(subscription => subscription.remove());
+  },
+};
