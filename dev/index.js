@@ -29,12 +29,15 @@ async function runDevRequest(request, getMessage) {
     const { data } = await createHttpClient(config.API_URL).request(request);
     Alert.alert(getMessage(data));
   } catch (error) {
-    Alert.alert(`${request.method} ${config.API_URL}${request.url} failed`, error.message);
+    Alert.alert(
+      `${request.method} ${config.API_URL}${request.url} failed`,
+      error.response?.data?.message ?? error.message,
+    );
   }
 }
 
 DevSettings.addMenuItem('Show the last sign-in code', () =>
-  runDevRequest({ method: 'GET', url: '/dev/sign-in-code' }, ({ code }) => code ?? 'No code has been sent'),
+  runDevRequest({ method: 'GET', url: '/dev/sign-in-code' }, ({ code }) => code),
 );
 for (const outcome of BILLING_OUTCOMES) {
   DevSettings.addMenuItem(`Billing outcome: ${outcome}`, () => billing.setOutcome(outcome));
