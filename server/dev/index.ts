@@ -1,3 +1,5 @@
+import { loadLanguageModel } from '../src/ai/config';
+import type { AppDependencies } from '../src/app';
 import { parseConfig, serverConfigSchema } from '../src/config';
 import { createDatabase } from '../src/db/database';
 import { migrateDatabase } from '../src/db/migrate';
@@ -6,9 +8,11 @@ import { createRateLimiter } from '../src/rateLimits/rateLimiter';
 import { loadRemoteConfig } from '../src/remoteConfig/loadRemoteConfig';
 import { runMain } from '../src/runMain';
 import { runServer } from '../src/runServer';
-import { createDevApp, type DevDependencies } from './createDevApp';
+import { createDevApp } from './createDevApp';
 import { createDatabaseIfMissing, DEV_DATABASE_URL } from './databases';
+import { createFakeLanguageModel } from './fakeLanguageModel';
 import { createFakeMailer } from './fakeMailer';
+import { fakePurchaseVerifier } from './fakePurchaseVerifier';
 import { RELAXED_RATE_LIMITS } from './rateLimits';
 
 // The dev routes reveal sign-in codes, so no setting changes this.
@@ -26,17 +30,21 @@ runMain(async () => {
 
   const logger = createLogger(config.LOG_LEVEL);
   const database = createDatabase(config.DATABASE_URL, logger, config.DATABASE_POOL_SIZE);
-  const dependencies: DevDependencies = {
+  const fakeMailer = createFakeMailer((email, code) => console.log(`Sign-in code for ${email}: ${code}`));
+  const fakeLanguageModel = createFakeLanguageModel();
+  const dependencies: AppDependencies = {
     database,
     logger,
     rateLimiter: createRateLimiter(database, RELAXED_RATE_LIMITS),
-    mailer: createFakeMailer((email, code) => console.log(`Sign-in code for ${email}: ${code}`)),
+    mailer: fakeMailer,
+    languageModel: loadLanguageModel(process.env) ?? fakeLanguageModel,
+    purchaseVerifier: fakePurchaseVerifier,
     emailHashKey: config.EMAIL_HASH_KEY,
     remoteConfig: await loadRemoteConfig(config.REMOTE_CONFIG_PATH),
     trustedProxyCount: config.TRUSTED_PROXY_COUNT,
   };
 
-  await runServer(createDevApp(dependencies), dependencies, {
+  await runServer(createDevApp(dependencies, { fakeMailer, fakeLanguageModel }), dependencies, {
     port: config.PORT,
     host: HOST,
     onListening: port => console.log(`Development server listening on http://${HOST}:${port}`),

@@ -5,8 +5,6 @@ CREATE TABLE "accounts" (
 	"synced_bytes" bigint DEFAULT 0 NOT NULL,
 	"free_credits" integer DEFAULT 3 NOT NULL,
 	"pack_credits" integer DEFAULT 0 NOT NULL,
-	"plan_credits" integer DEFAULT 0 NOT NULL,
-	"plan_renews_at" timestamp with time zone,
 	"referral_code" text NOT NULL,
 	"referred_by" text,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
@@ -26,6 +24,45 @@ CREATE TABLE "sign_in_codes" (
 	"code_hash" text NOT NULL,
 	"attempt_count" integer NOT NULL,
 	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ai_requests" (
+	"uid" uuid NOT NULL,
+	"request_id" uuid NOT NULL,
+	"story_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"cost_credits" integer NOT NULL,
+	"credit_source" text NOT NULL,
+	"plan_id" uuid,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "ai_requests_uid_request_id_pk" PRIMARY KEY("uid","request_id")
+);
+--> statement-breakpoint
+CREATE TABLE "plans" (
+	"plan_id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"purchase_id" uuid NOT NULL,
+	"store" text NOT NULL,
+	"receipt" text NOT NULL,
+	"period_id" text NOT NULL,
+	"credits" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"next_check_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "plans_purchase_id_unique" UNIQUE("purchase_id")
+);
+--> statement-breakpoint
+CREATE TABLE "purchases" (
+	"purchase_id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"uid" uuid NOT NULL,
+	"receipt_hash" text NOT NULL,
+	"product_id" text NOT NULL,
+	"story_id" uuid,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "purchases_receipt_hash_unique" UNIQUE("receipt_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "spent_receipts" (
+	"receipt_hash" text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limit_counters" (
@@ -55,8 +92,13 @@ CREATE TABLE "sync_records" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_uid_accounts_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."accounts"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ai_requests" ADD CONSTRAINT "ai_requests_uid_accounts_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."accounts"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plans" ADD CONSTRAINT "plans_purchase_id_purchases_purchase_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("purchase_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_uid_accounts_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."accounts"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_records" ADD CONSTRAINT "sync_records_uid_accounts_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."accounts"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_uid_index" ON "sessions" USING btree ("uid");--> statement-breakpoint
+CREATE INDEX "ai_requests_pending_index" ON "ai_requests" USING btree ("created_at") WHERE "ai_requests"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "purchases_uid_index" ON "purchases" USING btree ("uid");--> statement-breakpoint
 CREATE UNIQUE INDEX "sync_records_version_index" ON "sync_records" USING btree ("uid","version");--> statement-breakpoint
 CREATE INDEX "sync_records_story_index" ON "sync_records" USING btree ("story_id","uid","entity_type","entity_id");--> statement-breakpoint
 -- Drizzle's schema cannot express column compression. lz4 is faster than the default, but optional in PostgreSQL builds.

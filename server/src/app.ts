@@ -4,6 +4,8 @@ import helmet from 'helmet';
 import type { Logger } from 'pino';
 
 import { createAccountRouter } from './accounts/routes';
+import type { LanguageModel } from './ai/languageModel';
+import { createAiRouter } from './ai/routes';
 import type { Mailer } from './auth/mailer';
 import { createAuthRouter } from './auth/routes';
 import type { Database } from './db/database';
@@ -13,7 +15,10 @@ import { requireSession } from './middleware/authenticate';
 import { handleErrors, rejectUnknownRoute } from './middleware/handleErrors';
 import { logRequests } from './middleware/logRequests';
 import { parseJsonBody } from './middleware/parseJsonBody';
+import { createPurchaseRouter } from './purchases/routes';
+import type { PurchaseVerifier } from './purchases/verifier';
 import type { RateLimiter } from './rateLimits/rateLimiter';
+import { createReferralRouter } from './referrals/routes';
 import { createRemoteConfigRouter } from './remoteConfig/routes';
 import type { RemoteConfig } from './remoteConfig/schemas';
 import { MAX_SYNC_REQUEST_BYTES } from './sync/limits';
@@ -24,6 +29,9 @@ export interface AppDependencies {
   logger: Logger;
   rateLimiter: RateLimiter;
   mailer: Mailer;
+  /** Null when AI help is not configured. */
+  languageModel: LanguageModel | null;
+  purchaseVerifier: PurchaseVerifier;
   emailHashKey: string;
   remoteConfig: RemoteConfig;
   trustedProxyCount: number;
@@ -34,7 +42,7 @@ const disableCaching: RequestHandler = (_request, response, next) => {
   next();
 };
 
-export function createApp(dependencies: AppDependencies, extraRouters: express.Router[] = []): Express {
+export function createApp(dependencies: AppDependencies): Express {
   const { database, logger, trustedProxyCount } = dependencies;
   const app = express();
   app.set('trust proxy', trustedProxyCount);
@@ -46,10 +54,12 @@ export function createApp(dependencies: AppDependencies, extraRouters: express.R
   // Authentication comes first, so that no anonymous client has a large body parsed.
   app.use(requireSession(database), parseJsonBody(MAX_SYNC_REQUEST_BYTES));
   app.use(
-    ...extraRouters,
     createSyncRouter(dependencies),
     createAccountRouter(dependencies),
     createExportRouter(dependencies),
+    createAiRouter(dependencies),
+    createPurchaseRouter(dependencies),
+    createReferralRouter(dependencies),
   );
 
   app.use(rejectUnknownRoute, handleErrors(logger));

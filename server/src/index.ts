@@ -1,9 +1,11 @@
+import { loadLanguageModel } from './ai/config';
 import { createApp, type AppDependencies } from './app';
 import { createSmtpMailer } from './auth/mailer';
 import { parseConfig, serverConfigSchema } from './config';
 import { createDatabase } from './db/database';
 import { assertDatabaseMigrated } from './db/migrate';
 import { createLogger } from './logger';
+import { loadPurchaseVerifier } from './purchases/config';
 import { DEFAULT_RATE_LIMITS } from './rateLimits/limits';
 import { createRateLimiter } from './rateLimits/rateLimiter';
 import { loadRemoteConfig } from './remoteConfig/loadRemoteConfig';
@@ -19,6 +21,8 @@ runMain(async () => {
     logger,
     rateLimiter: createRateLimiter(database, DEFAULT_RATE_LIMITS),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    languageModel: loadLanguageModel(process.env),
+    purchaseVerifier: loadPurchaseVerifier(process.env),
     emailHashKey: config.EMAIL_HASH_KEY,
     remoteConfig: await loadRemoteConfig(config.REMOTE_CONFIG_PATH),
     trustedProxyCount: config.TRUSTED_PROXY_COUNT,

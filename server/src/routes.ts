@@ -1,8 +1,11 @@
 import { accountRoutes } from './accounts/routes';
+import { aiRoutes } from './ai/routes';
 import { authRoutes } from './auth/routes';
 import { exportRoutes } from './export/routes';
 import { healthRoutes } from './health/routes';
 import type { RouteDefinition } from './http/route';
+import { purchaseRoutes } from './purchases/routes';
+import { referralRoutes } from './referrals/routes';
 import { remoteConfigRoutes } from './remoteConfig/routes';
 import { syncRoutes } from './sync/routes';
 
@@ -11,6 +14,9 @@ export const routes: RouteDefinition[] = [
   ...accountRoutes,
   ...syncRoutes,
   ...exportRoutes,
+  ...aiRoutes,
+  ...purchaseRoutes,
+  ...referralRoutes,
   ...remoteConfigRoutes,
   ...healthRoutes,
 ];

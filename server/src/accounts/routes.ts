@@ -1,8 +1,7 @@
 import { Router } from 'express';
-import type { Logger } from 'pino';
 
-import type { Database } from '../db/database';
 import type { RouteDefinition, RouteResponse } from '../http/route';
+import { refreshPlans, type PlanDependencies } from '../purchases/plans';
 import { getAccount } from './getAccount';
 import { accountSchema } from './schemas';
 import { deleteAccount } from './service';
@@ -24,10 +23,12 @@ const deleteAccountRoute = {
 
 export const accountRoutes = [getAccountRoute, deleteAccountRoute];
 
-export function createAccountRouter({ database, logger }: { database: Database; logger: Logger }): Router {
+export function createAccountRouter(dependencies: PlanDependencies): Router {
+  const { database, logger } = dependencies;
   const router = Router();
 
   router.get(getAccountRoute.path, async (request, response: RouteResponse<typeof getAccountRoute>) => {
+    await refreshPlans(dependencies, request.session.uid);
     response.json(await getAccount(database, request.session.uid));
   });
 

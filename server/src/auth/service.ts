@@ -1,8 +1,8 @@
 import { getAccount } from '../accounts/getAccount';
 import { findOrCreateAccount } from '../accounts/service';
-import type { Database } from '../db/database';
 import { ApiError } from '../errors';
 import { computeHmac } from '../hash';
+import { refreshPlans, type PlanDependencies } from '../purchases/plans';
 import type { RateLimiter } from '../rateLimits/rateLimiter';
 import type { Mailer } from './mailer';
 import { normalizeEmail } from './normalizeEmail';
@@ -10,8 +10,7 @@ import type { SessionRequest, SessionResponse } from './schemas';
 import { createSession } from './sessions';
 import { generateSignInCode, redeemSignInCode, storeSignInCode } from './signInCodes';
 
-export interface AuthDependencies {
-  database: Database;
+export interface AuthDependencies extends PlanDependencies {
   rateLimiter: RateLimiter;
   mailer: Mailer;
   emailHashKey: string;
@@ -44,5 +43,6 @@ export async function signIn(dependencies: AuthDependencies, request: SessionReq
 
   const { uid, isNewAccount } = await findOrCreateAccount(database, emailHash);
   const token = await createSession(database, uid, request.deviceId);
+  await refreshPlans(dependencies, uid);
   return { token, account: await getAccount(database, uid), isNewAccount };
 }

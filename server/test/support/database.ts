@@ -1,9 +1,8 @@
-import { execFileSync } from 'node:child_process';
-
 import { afterAll } from 'vitest';
 
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases';
 import { createDatabase } from '../../src/db/database';
+import { migrateDatabase } from '../../src/db/migrate';
 import { createLogger } from '../../src/logger';
 import { initializeServerState } from '../../src/serverState/service';
 
@@ -18,10 +17,5 @@ afterAll(async () => {
   await dropDatabase(databaseUrl);
 });
 
-execFileSync('node_modules/.bin/drizzle-kit', [
-  'push',
-  '--dialect=postgresql',
-  '--schema=./src/*/tables.ts',
-  `--url=${databaseUrl}`,
-]);
+await migrateDatabase(databaseUrl);
 await initializeServerState(database, EMAIL_HASH_KEY);

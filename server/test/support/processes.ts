@@ -7,7 +7,7 @@ import { onTestFinished, vi } from 'vitest';
 import { databaseUrl, EMAIL_HASH_KEY } from './database';
 import { startSmtpListener } from './smtpListener';
 
-const START_TIMEOUT_MS = 50_000;
+const START_TIMEOUT_MS = 25_000;
 const LISTENING_PATTERN = /(?:"port":|listening on http:\/\/127\.0\.0\.1:)(\d+)/;
 
 /** Runs a TypeScript entry point on the test file's database, and kills it when the test ends. */

@@ -3,7 +3,9 @@ import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
 import { afterAll } from 'vitest';
 
+import { createFakeLanguageModel } from '../../dev/fakeLanguageModel';
 import { createFakeMailer } from '../../dev/fakeMailer';
+import { fakePurchaseVerifier } from '../../dev/fakePurchaseVerifier';
 import { RELAXED_RATE_LIMITS } from '../../dev/rateLimits';
 import { findOrCreateAccount } from '../../src/accounts/service';
 import { createApp } from '../../src/app';
@@ -26,7 +28,7 @@ export async function createSignedInClient(url, { uid, deviceId = randomUUID() }
 }
 
 /** Serves the app on the test file's database. `overrides` replaces dependencies of `createApp`. */
-export async function startTestServer({ rateLimits = {}, routerFactories = [], ...overrides } = {}) {
+export async function startTestServer({ rateLimits = {}, ...overrides } = {}) {
   const logLines = [];
   const mailer = createFakeMailer();
   const dependencies = {
@@ -34,16 +36,14 @@ export async function startTestServer({ rateLimits = {}, routerFactories = [], .
     logger: createLogger('info', { write: line => logLines.push(line) }),
     rateLimiter: createRateLimiter(database, { ...RELAXED_RATE_LIMITS, ...rateLimits }),
     mailer,
+    languageModel: createFakeLanguageModel(),
+    purchaseVerifier: fakePurchaseVerifier,
     emailHashKey: EMAIL_HASH_KEY,
     remoteConfig: await loadRemoteConfig(undefined),
     trustedProxyCount: 0,
     ...overrides,
   };
-  const app = createApp(
-    dependencies,
-    routerFactories.map(createRouter => createRouter(dependencies)),
-  );
-  const listener = await startListener(app, 0, '127.0.0.1');
+  const listener = await startListener(createApp(dependencies), 0, '127.0.0.1');
   listeners.push(listener);
 
   const url = `http://127.0.0.1:${listener.port}`;
