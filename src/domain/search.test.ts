@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { buildAnswer, buildChapter, buildContent, buildMoment, buildStory, generateWords } from '../../test/builders';
 import { searchStories } from './search';
 
@@ -33,9 +35,12 @@ it.each(['', ' ', '\u0301', '.*', 'tram'])('finds nothing for %j', query => {
 });
 
 it('maps a match to the original text after characters whose folded length differs', () => {
-  const prefix = 'Straße… e\u0301 ﬁ 바다 𝐀🍎 '.repeat(200);
+  const unit = fc.constantFrom('a', ' ', 'ß', '…', 'e\u0301', 'ﬁ', '바', '𝐀', '🍎');
+  const property = fc.property(fc.string({ unit, maxLength: 2_500, size: 'max' }), prefix => {
+    expect(searchDraft(`${prefix}ferry.`, 'ferry')[0].range).toEqual({ start: prefix.length, end: prefix.length + 5 });
+  });
 
-  expect(searchDraft(`${prefix}ferry.`, 'ferry')[0].range).toEqual({ start: prefix.length, end: prefix.length + 5 });
+  fc.assert(property, { seed: 1, numRuns: 200 });
 });
 
 it('names the entity and field of each result', () => {

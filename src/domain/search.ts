@@ -1,6 +1,7 @@
 import { getAnswerPrompt } from './answers';
 import type { EntityType, Story, StoryContent } from './entities';
-import { createQueryPattern, findOriginalRange, foldText, type TextRange } from './searchText';
+import { memoizeByIdentity } from './memoize';
+import { createQueryPattern, createSearchableText, findOriginalRange, type TextRange } from './searchText';
 import { ELLIPSIS, getPrefix, getSuffix } from './textTokens';
 
 interface SearchLocation {
@@ -65,6 +66,11 @@ function listFields({ story, answers, moments, chapters }: StoryContent): Search
   ];
 }
 
+// Folding is most of a search's work, and each keystroke of a query searches the same content again.
+const getSearchIndex = memoizeByIdentity((content: StoryContent) =>
+  listFields(content).map(({ text, ...location }) => ({ location, searchableText: createSearchableText(text) })),
+);
+
 function collapseWhiteSpace(text: string): string {
   return text.replace(/\s+/g, ' ');
 }
@@ -82,13 +88,14 @@ function createExcerpt(text: string, { start, end }: TextRange): SearchExcerpt {
 function searchStory(content: StoryContent, pattern: RegExp, maxResultCount: number): StorySearchResults {
   const results: SearchResult[] = [];
   let totalCount = 0;
-  for (const { text, ...location } of listFields(content)) {
-    for (const match of foldText(text).matchAll(pattern)) {
-      totalCount++;
-      if (results.length < maxResultCount) {
-        const range = findOriginalRange(text, { start: match.index, end: match.index + match[0].length });
-        results.push({ ...location, range, excerpt: createExcerpt(text, range) });
+  for (const { location, searchableText } of getSearchIndex(content)) {
+    totalCount += searchableText.foldedText.match(pattern)?.length ?? 0;
+    for (const match of searchableText.foldedText.matchAll(pattern)) {
+      if (results.length >= maxResultCount) {
+        break;
       }
+      const range = findOriginalRange(searchableText, { start: match.index, end: match.index + match[0].length });
+      results.push({ ...location, range, excerpt: createExcerpt(searchableText.text, range) });
     }
   }
   return { story: content.story, results, totalCount };
