@@ -32,6 +32,7 @@ it('opens the format 1 fixture', async () => {
 it.each([
   ['minified', JSON.stringify(JSON.parse(FIXTURE))],
   ['indented with tabs', JSON.stringify(JSON.parse(FIXTURE), null, '\t')],
+  ['its times have another offset', FIXTURE.replaceAll('T09:00:00.000Z', ' 14:30:00+0530')],
   ['saved with CRLF', FIXTURE.replaceAll('\n', '\r\n')],
   ['saved with a byte-order mark', `\uFEFF${FIXTURE}`],
 ])('reads a backup the same when %s', async (_, text) => {

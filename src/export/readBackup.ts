@@ -1,3 +1,5 @@
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
 import { MAX_BACKUP_BYTES } from '../constants/limits';
@@ -8,7 +10,7 @@ import { BackupError, type BackupErrorReason } from './backupError';
 import { BACKUP_FORMAT_VERSION, backupSchema, type BackupStory } from './backupSchema';
 
 const UNSYNCED_META = { version: 0, dirty: true };
-const MARKDOWN_FILE_NAME_PATTERN = /\.(md|markdown)$/i;
+const TIME_WITH_OFFSET_PATTERN = /:[\d.]+(Z|[+-]\d\d:?\d\d)$/;
 
 /** Recognises a backup of any format version. Other apps use the key `formatVersion` too. */
 const envelopeSchema = z.union([
@@ -16,19 +18,28 @@ const envelopeSchema = z.union([
   z.object({ formatVersion: z.unknown(), exportedAt: z.string() }),
 ]);
 
+/** A `JSON.parse` reviver that rewrites timestamps in UTC, because the app orders them as strings. */
+function normalizeTimestamp(key: string, value: unknown): unknown {
+  if (!key.endsWith('At') || typeof value !== 'string' || !TIME_WITH_OFFSET_PATTERN.test(value)) {
+    return value;
+  }
+  const date = parseISO(value);
+  return isValid(date) ? date.toISOString() : value;
+}
+
 function hasUnclosedObject(json: string): boolean {
   const syntax = json.replace(/\\./g, '').replace(/"[^"]*"?/g, '');
   return syntax.split('{').length > syntax.split('}').length;
 }
 
-function classifyInvalidJson(text: string, fileName: string): BackupErrorReason {
+function classifyInvalidJson(text: string): BackupErrorReason {
   if (text === '') {
     return 'truncated';
   }
   if (text.startsWith('{')) {
     return hasUnclosedObject(text) ? 'truncated' : 'damaged';
   }
-  return text.startsWith('# ') || MARKDOWN_FILE_NAME_PATTERN.test(fileName) ? 'markdown' : 'notJson';
+  return text.startsWith('# ') ? 'markdown' : 'notJson';
 }
 
 async function readJson(file: PickedFile): Promise<unknown> {
@@ -41,9 +52,9 @@ async function readJson(file: PickedFile): Promise<unknown> {
   // `trim` also removes a byte-order mark.
   const text = rawText.trim();
   try {
-    return JSON.parse(text);
+    return JSON.parse(text, normalizeTimestamp);
   } catch {
-    throw new BackupError(classifyInvalidJson(text, file.name), `${file.name} is not valid JSON`);
+    throw new BackupError(classifyInvalidJson(text), `${file.name} is not valid JSON`);
   }
 }
 
