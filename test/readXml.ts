@@ -10,6 +10,6 @@ export async function readXml(archive: JSZip, path: string): Promise<Document> {
   return new DOMParser({ onError: onErrorStopParsing }).parseFromString(await entry.async('string'), 'text/xml');
 }
 
-export function findElements(xml: Document, tagName: string): Element[] {
+export function findElements(xml: Document | Element, tagName: string): Element[] {
   return Array.from(xml.getElementsByTagName(tagName));
 }

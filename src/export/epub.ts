@@ -1,6 +1,5 @@
-import { strToU8, zipSync } from 'fflate';
-
 import type { Manuscript } from '../domain/manuscript';
+import { createArchive } from './archive';
 import { createCoverImage } from './epubCover';
 import {
   createChapterPage,
@@ -86,11 +85,11 @@ ${pages.map(page => `<itemref idref="${page.path}"/>`).join('\n')}
 
 export function createEpub(manuscript: Manuscript, exportedAt: Date): Uint8Array {
   const resources = createResources(manuscript);
-  return zipSync({
+  return createArchive({
     // The container format requires this entry first and uncompressed.
-    mimetype: [strToU8(FILE_TYPES.epub.mimeType), { level: 0 }],
-    'META-INF/container.xml': strToU8(CONTAINER_DOCUMENT),
-    [PACKAGE_PATH]: strToU8(createPackageDocument(manuscript, resources, exportedAt)),
-    ...Object.fromEntries(resources.map(({ path, content }) => [`${CONTENT_DIRECTORY}/${path}`, strToU8(content)])),
+    mimetype: FILE_TYPES.epub.mimeType,
+    'META-INF/container.xml': CONTAINER_DOCUMENT,
+    [PACKAGE_PATH]: createPackageDocument(manuscript, resources, exportedAt),
+    ...Object.fromEntries(resources.map(({ path, content }) => [`${CONTENT_DIRECTORY}/${path}`, content])),
   });
 }

@@ -1,84 +1,73 @@
-import type { IStylesOptions } from 'docx';
+export type ParagraphStyleId =
+  'Title' | 'Author' | 'WordCount' | 'Heading1' | 'BodyText' | 'FirstParagraph' | 'SceneBreak' | 'Header' | 'Footer';
 
-export const STYLE_IDS = {
-  author: 'Author',
-  wordCount: 'WordCount',
-  chapterLabel: 'ChapterLabel',
-  firstParagraph: 'FirstParagraph',
-  bodyText: 'BodyText',
-  sceneBreak: 'SceneBreak',
-  header: 'Header',
-  footer: 'Footer',
-};
+interface ParagraphStyle {
+  /** Word recognises its built-in styles by this name. */
+  name: string;
+  basedOn?: ParagraphStyleId;
+  /** The style that Word gives a new paragraph after this one. */
+  next?: ParagraphStyleId;
+  paragraph: string;
+  run?: string;
+}
 
-const MUTED_COLOR = '595959';
-const MARGIN_TEXT_STYLE = {
-  basedOn: 'Normal',
-  run: { size: 20, color: MUTED_COLOR },
-  paragraph: { alignment: 'center' },
-} as const;
+export const CHAPTER_LABEL_STYLE_ID = 'ChapterLabel';
+
+const FONT = 'Times New Roman';
+const CENTERED = '<w:jc w:val="center"/>';
+const MUTED = '<w:color w:val="595959"/>';
 
 // Font sizes are in half-points, distances in twentieths of a point, and `line` in 240ths of a line.
-export const WORD_STYLES: IStylesOptions = {
-  default: {
-    document: { run: { font: 'Times New Roman', size: 24 } },
-    title: { run: { size: 56 }, paragraph: { alignment: 'center', spacing: { before: 3600, after: 480 } } },
-    heading1: {
-      next: STYLE_IDS.firstParagraph,
-      run: { size: 40 },
-      paragraph: {
-        alignment: 'center',
-        outlineLevel: 0,
-        keepNext: true,
-        spacing: { before: 1800, after: 600, line: 320 },
-      },
-    },
+// Word requires properties in the order of the ECMA-376 schema.
+const PARAGRAPH_STYLES: Record<ParagraphStyleId, ParagraphStyle> = {
+  Title: {
+    name: 'Title',
+    paragraph: `<w:spacing w:before="3200" w:after="480"/><w:ind w:left="850" w:right="850"/>${CENTERED}`,
+    run: '<w:sz w:val="56"/>',
   },
-  characterStyles: [
-    {
-      id: STYLE_IDS.chapterLabel,
-      name: 'Chapter Label',
-      run: { size: 22, allCaps: true, characterSpacing: 40, color: MUTED_COLOR },
-    },
-  ],
-  paragraphStyles: [
-    { id: 'Normal', name: 'Normal', quickFormat: true },
-    {
-      id: STYLE_IDS.author,
-      name: 'Author',
-      basedOn: 'Normal',
-      run: { size: 32, italics: true },
-      paragraph: { alignment: 'center' },
-    },
-    {
-      id: STYLE_IDS.wordCount,
-      name: 'Word Count',
-      basedOn: 'Normal',
-      run: { color: MUTED_COLOR },
-      paragraph: { alignment: 'center', spacing: { before: 2400 } },
-    },
-    {
-      id: STYLE_IDS.bodyText,
-      name: 'Body Text',
-      basedOn: 'Normal',
-      quickFormat: true,
-      paragraph: { indent: { firstLine: 567 }, spacing: { line: 360 } },
-    },
-    {
-      id: STYLE_IDS.firstParagraph,
-      name: 'First Paragraph',
-      basedOn: STYLE_IDS.bodyText,
-      next: STYLE_IDS.bodyText,
-      paragraph: { indent: { firstLine: 0 } },
-    },
-    {
-      id: STYLE_IDS.sceneBreak,
-      name: 'Scene Break',
-      basedOn: 'Normal',
-      next: STYLE_IDS.firstParagraph,
-      paragraph: { alignment: 'center', keepNext: true, spacing: { before: 240, after: 240 } },
-    },
-    { id: STYLE_IDS.header, name: 'header', ...MARGIN_TEXT_STYLE },
-    { id: STYLE_IDS.footer, name: 'footer', ...MARGIN_TEXT_STYLE },
-  ],
+  Author: { name: 'Author', paragraph: CENTERED, run: '<w:i/><w:sz w:val="32"/>' },
+  WordCount: { name: 'Word Count', paragraph: `<w:spacing w:before="960"/>${CENTERED}`, run: MUTED },
+  Heading1: {
+    name: 'heading 1',
+    next: 'FirstParagraph',
+    paragraph: `<w:keepNext/><w:pageBreakBefore/>
+      <w:spacing w:before="1800" w:after="480" w:line="360" w:lineRule="auto"/>${CENTERED}<w:outlineLvl w:val="0"/>`,
+    run: '<w:sz w:val="40"/>',
+  },
+  BodyText: { name: 'Body Text', paragraph: '<w:spacing w:line="360" w:lineRule="auto"/><w:ind w:firstLine="567"/>' },
+  FirstParagraph: {
+    name: 'First Paragraph',
+    basedOn: 'BodyText',
+    next: 'BodyText',
+    paragraph: '<w:ind w:firstLine="0"/>',
+  },
+  SceneBreak: {
+    name: 'Scene Break',
+    next: 'FirstParagraph',
+    paragraph: `<w:keepNext/><w:spacing w:before="240" w:after="240"/>${CENTERED}`,
+  },
+  Header: { name: 'header', paragraph: CENTERED, run: `${MUTED}<w:sz w:val="20"/>` },
+  Footer: { name: 'footer', paragraph: CENTERED, run: `${MUTED}<w:sz w:val="20"/>` },
 };
+
+function createParagraphStyle(id: string, { name, basedOn, next, paragraph, run = '' }: ParagraphStyle): string {
+  return `<w:style w:type="paragraph" w:styleId="${id}">
+  <w:name w:val="${name}"/><w:basedOn w:val="${basedOn ?? 'Normal'}"/><w:next w:val="${next ?? id}"/><w:qFormat/>
+  <w:pPr>${paragraph}</w:pPr><w:rPr>${run}</w:rPr>
+</w:style>`;
+}
+
+/** The content of the `w:styles` element. */
+export const WORD_STYLES = `<w:docDefaults>
+  <w:rPrDefault>
+    <w:rPr><w:rFonts w:ascii="${FONT}" w:hAnsi="${FONT}" w:cs="${FONT}"/><w:sz w:val="24"/><w:szCs w:val="24"/></w:rPr>
+  </w:rPrDefault>
+  <w:pPrDefault><w:pPr><w:widowControl/></w:pPr></w:pPrDefault>
+</w:docDefaults>
+<w:style w:type="paragraph" w:default="1" w:styleId="Normal"><w:name w:val="Normal"/><w:qFormat/></w:style>
+<w:style w:type="character" w:styleId="${CHAPTER_LABEL_STYLE_ID}">
+  <w:name w:val="Chapter Label"/><w:rPr><w:caps/>${MUTED}<w:spacing w:val="40"/><w:sz w:val="22"/></w:rPr>
+</w:style>
+${Object.entries(PARAGRAPH_STYLES)
+  .map(([id, style]) => createParagraphStyle(id, style))
+  .join('\n')}`;
