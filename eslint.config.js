@@ -19,7 +19,7 @@ module.exports = [
   { ignores: ['android/', 'ios/', 'build/', 'server/', 'src/api/generated/'] },
   ...reactNativeConfig,
   { rules: { 'react/react-in-jsx-scope': 'off', curly: 'error' } },
-  { files: ['test/**'], languageOptions: { globals: { jest: 'readonly' } } },
+  { files: ['test/**'], languageOptions: { globals: { jest: 'readonly', beforeEach: 'readonly' } } },
   { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
   {
     files: ['App.tsx', '{src,dev}/**/*.{ts,tsx}'],

@@ -17,3 +17,8 @@ export function sumAnswerWords(answers: Answer[]): number {
 export const getWrittenAnswers = memoizeByIdentity((answers: Answer[]): Answer[] =>
   answers.filter(answer => !isBlank(answer.text)),
 );
+
+/** The question, preceded by the name of the person it was answered about. */
+export function getAnswerHeading(answer: Answer): string {
+  return answer.subjectName ? `${answer.subjectName} · ${getAnswerPrompt(answer)}` : getAnswerPrompt(answer);
+}

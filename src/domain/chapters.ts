@@ -31,6 +31,12 @@ export function getLinkedAnswers(content: StoryContent, chapterId: string): Answ
   return [...new Set([...momentAnswers, ...directAnswers])];
 }
 
+/** Lists the non-blank answers that no moment already brings into the chapter. */
+export function getLinkableAnswers(content: StoryContent, chapterId: string): Answer[] {
+  const momentAnswerIds = new Set(getChapterMoments(content, chapterId).flatMap(moment => moment.answerIds));
+  return getWrittenAnswers(content.answers).filter(answer => !momentAnswerIds.has(answer.id));
+}
+
 /** Lists the writer's and the AI's questions for the chapter that have no answer yet. */
 export function getOpenQuestions({ answers }: StoryContent, chapterId: string): Answer[] {
   return answers.filter(answer => answer.chapterId === chapterId && answer.customPrompt && isBlank(answer.text));

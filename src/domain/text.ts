@@ -9,3 +9,10 @@ export function joinPassages(texts: string[]): string {
     .map(text => text.trimEnd())
     .join('\n\n');
 }
+
+const OPENING_LENGTH = 400;
+
+/** Enough of `text`, on one line, to overflow a two-line excerpt without laying out a whole draft. */
+export function getOpeningWords(text: string): string {
+  return text.trimStart().slice(0, OPENING_LENGTH).replace(/\s+/g, ' ');
+}

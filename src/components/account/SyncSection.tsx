@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function SyncSection(): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,5 @@
+export * from './ConfirmSheet';
+export * from './MenuSheet';
+export * from './Sheet';
+export * from './SheetHost';
+export * from './TextPromptSheet';

@@ -1,0 +1,3 @@
+export function useAccount(): { uid: string } | null {
+  return null;
+}
