@@ -47,6 +47,5 @@ runMain(async () => {
   await runServer(createDevApp(dependencies, { fakeMailer, fakeLanguageModel }), dependencies, {
     port: config.PORT,
     host: HOST,
-    onListening: port => console.log(`Development server listening on http://${HOST}:${port}`),
   });
 });

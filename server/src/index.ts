@@ -29,9 +29,5 @@ runMain(async () => {
   };
 
   await assertDatabaseMigrated(config.DATABASE_URL);
-  await runServer(createApp(dependencies), dependencies, {
-    port: config.PORT,
-    host: config.HOST,
-    onListening: port => logger.info({ port }, 'Listening'),
-  });
+  await runServer(createApp(dependencies), dependencies, { port: config.PORT, host: config.HOST });
 });

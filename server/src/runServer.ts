@@ -12,21 +12,21 @@ const MAINTENANCE_INTERVAL_MS = 60_000;
 interface ListenOptions {
   port: number;
   host: string | undefined;
-  onListening(port: number): void;
 }
 
 /** Serves `app` until SIGTERM or SIGINT, then answers the requests in progress and closes the database. */
 export async function runServer(
   app: Express,
   { database, logger, emailHashKey }: AppDependencies,
-  { port, host, onListening }: ListenOptions,
+  { port, host }: ListenOptions,
 ): Promise<void> {
   await initializeServerState(database, emailHashKey);
   await runMaintenanceJobs(database, logger);
   const listener = await startListener(app, port, host);
   const maintenanceTimer = setInterval(() => runMaintenanceJobs(database, logger), MAINTENANCE_INTERVAL_MS);
   const shutdownSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
-  onListening(listener.port);
+  // Shown at every LOG_LEVEL, because with PORT=0 nothing else names the port.
+  logger.child({}, { level: 'info' }).info(`Server listening on port ${listener.port}`);
 
   await shutdownSignal;
   logger.info('Shutting down');

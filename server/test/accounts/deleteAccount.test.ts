@@ -20,7 +20,10 @@ async function createPopulatedAccount(email = generateEmail()) {
   const story = buildStory();
   const receipt = `fake-${randomUUID()}`;
   await createEntities(client, [story, buildAnswer(story)]);
-  await client.http.post('/purchases').send({ store: 'apple', productId: 'ai_monthly', receipt }).expect(200);
+  await client.http
+    .post('/purchases')
+    .send({ store: 'apple', productId: 'ai_monthly', receipt, storyId: null })
+    .expect(200);
   await client.http
     .post('/ai/proofread')
     .send({ requestId: randomUUID(), storyId: story.id, kind: story.kind, text: 'teh ferry' })

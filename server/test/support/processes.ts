@@ -8,7 +8,7 @@ import { databaseUrl, EMAIL_HASH_KEY } from './database';
 import { startSmtpListener } from './smtpListener';
 
 const START_TIMEOUT_MS = 25_000;
-const LISTENING_PATTERN = /(?:"port":|listening on http:\/\/127\.0\.0\.1:)(\d+)/;
+const LISTENING_PATTERN = /listening on port (\d+)/;
 
 /** Runs a TypeScript entry point on the test file's database, and kills it when the test ends. */
 export function spawnEntryPoint(path, environment = {}) {
