@@ -4,6 +4,7 @@ import { LanguageModelError, type LanguageModel, type ModelTask } from '../src/a
 import { deriveCorrections, deriveGaps, deriveQuestions, deriveStructure, type AiOutcome } from './fakeAiResults';
 
 const SLOW_RESPONSE_MS = 8_000;
+const PRECEDING_TEXT_LENGTH = 30;
 const EMPTY_OUTPUT = { chapters: [], gaps: [], questions: [], corrections: [] };
 
 export interface FakeLanguageModel extends LanguageModel {
@@ -25,7 +26,7 @@ function deriveOutput({ type, input }: ModelTask): unknown {
           deriveCorrections(text).map(correction => ({
             ...correction,
             passageId: id,
-            precedingText: text.slice(0, correction.offset),
+            precedingText: text.substring(correction.offset - PRECEDING_TEXT_LENGTH, correction.offset),
           })),
         ),
       };

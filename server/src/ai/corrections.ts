@@ -1,4 +1,4 @@
-import { findGraphemeStart, type Passage } from './passages';
+import { graphemeSegmenter, type Passage } from './passages';
 import type { Correction } from './schemas';
 
 // Only cased letters count, because scripts without case often have no spaces between words.
@@ -18,20 +18,23 @@ function foldTypography(text: string): string {
   return text.replace(/[‘’]/g, "'").replace(/[“”]/g, '"').replace(/\s/g, ' ');
 }
 
-function isBoundary(text: string, index: number): boolean {
-  if (index === 0) {
-    return true;
-  }
-  return !WORD_INTERIOR_PATTERN.test(text.slice(index - 1, index + 1)) && findGraphemeStart(text, index) === index;
+/** Lists the offsets in `text` that are inside neither a grapheme nor a word. */
+function findBoundaries(text: string): Set<number> {
+  const graphemeStarts = Array.from(graphemeSegmenter.segment(text), grapheme => grapheme.index);
+  const isInsideWord = (offset: number): boolean => WORD_INTERIOR_PATTERN.test(text.substring(offset - 1, offset + 1));
+  return new Set([...graphemeStarts, text.length].filter(offset => !isInsideWord(offset)));
 }
 
-/** Lists the offsets in `text` that the quotation can refer to. */
-function findOffsets(text: string, { original, precedingText }: QuotedCorrection): number[] {
-  const foldedText = foldTypography(text);
+/** Lists the offsets in `foldedText` that the quotation can refer to. */
+function findOffsets(
+  foldedText: string,
+  boundaries: Set<number>,
+  { original, precedingText }: QuotedCorrection,
+): number[] {
   const quotation = foldTypography(original);
   const offsets: number[] = [];
   for (let offset = foldedText.indexOf(quotation); offset >= 0; offset = foldedText.indexOf(quotation, offset + 1)) {
-    if (isBoundary(text, offset) && isBoundary(text, offset + quotation.length)) {
+    if (boundaries.has(offset) && boundaries.has(offset + quotation.length)) {
       offsets.push(offset);
     }
   }
@@ -61,9 +64,11 @@ function hasOverlap(first: Correction, second: Correction): boolean {
 
 /** Gives each correction its offset, and drops those that do not match `passage` or overlap an earlier one. */
 export function locateCorrections(passage: Passage, quotedCorrections: QuotedCorrection[]): Correction[] {
+  const foldedText = foldTypography(passage.text);
+  const boundaries = findBoundaries(passage.text);
   const corrections: Correction[] = [];
   for (const quotedCorrection of quotedCorrections.filter(isValidEdit)) {
-    const correction = findOffsets(passage.text, quotedCorrection)
+    const correction = findOffsets(foldedText, boundaries, quotedCorrection)
       .map(offset => ({
         paragraphIndex: passage.paragraphIndex,
         offset: passage.offset + offset,

@@ -3,7 +3,7 @@ const MAX_CHUNK_LENGTH = 4_000;
 const WHOLE_SENTENCES_PATTERN = /^.*(?:[.!?…]["'’”]?\s|[。！？])/s;
 const WHOLE_WORDS_PATTERN = /^.*\s/s;
 
-const graphemeSegmenter = new Intl.Segmenter('en', { granularity: 'grapheme' });
+export const graphemeSegmenter = new Intl.Segmenter('en', { granularity: 'grapheme' });
 
 /** A paragraph, or the part of a long one that starts at `offset`. */
 export interface Passage {
@@ -12,17 +12,12 @@ export interface Passage {
   text: string;
 }
 
-/** Returns the start of the grapheme that contains `index`, or `text.length` if `index` is past the end. */
-export function findGraphemeStart(text: string, index: number): number {
-  return graphemeSegmenter.segment(text).containing(index)?.index ?? text.length;
-}
-
 /** Returns the longest prefix of `text` that fits a chunk and ends with a sentence, else a word, else a grapheme. */
 function takePassageText(text: string): string {
   if (text.length <= MAX_CHUNK_LENGTH) {
     return text;
   }
-  const prefix = text.slice(0, findGraphemeStart(text, MAX_CHUNK_LENGTH) || MAX_CHUNK_LENGTH);
+  const prefix = text.slice(0, graphemeSegmenter.segment(text).containing(MAX_CHUNK_LENGTH)?.index || MAX_CHUNK_LENGTH);
   return (WHOLE_SENTENCES_PATTERN.exec(prefix) ?? WHOLE_WORDS_PATTERN.exec(prefix))?.[0] ?? prefix;
 }
 

@@ -39,7 +39,7 @@ async function proofreadChunk(context: ModelContext, kind: BookKind, passages: P
   });
   return passages.flatMap((passage, passageId) => {
     const quotedCorrections = output.corrections.filter(correction => correction.passageId === passageId);
-    return locateCorrections(passage, quotedCorrections);
+    return quotedCorrections.length > 0 ? locateCorrections(passage, quotedCorrections) : [];
   });
 }
 

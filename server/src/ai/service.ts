@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { finished } from 'node:stream/promises';
 
 import type { Response } from 'express';
@@ -69,6 +70,8 @@ export async function serveAiRequest<Body extends AiRequest, Result>(
  */
 function monitorResponse(response: Response, timeoutMs: number): { signal: AbortSignal; delivery: Promise<boolean> } {
   const controller = new AbortController();
+  // Each proofreading chunk adds a listener, and Node warns past 10.
+  setMaxListeners(Infinity, controller.signal);
   const timer = setTimeout(() => controller.abort(), timeoutMs);
   const delivery = finished(response)
     .then(
