@@ -1,7 +1,59 @@
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { accountSchema } from '../domain/account';
 import type { Database } from './persistence/database';
+import { createSingleRow, createTable, type SingleRow, type Table } from './persistence/table';
 
-export interface SyncStores {}
+const sessionSchema = z.object({
+  /** Null while signed out, whatever the keychain holds: on iOS it survives a reinstall. */
+  account: accountSchema.nullable().default(null),
+  /** The address last signed in with, which the server does not keep. */
+  email: z.string().default(''),
+  /** True from a 401 until the next sign-in. */
+  isExpired: z.boolean().default(false),
+});
 
-export function createSyncStores(_database: Database): SyncStores {
-  return {};
+const pullCursorSchema = z.object({ version: z.int(), epoch: z.string().optional() });
+
+const storyRemovalSchema = z.object({
+  ownerUid: z.string(),
+  reason: z.enum(['syncDisabled', 'deleted']),
+  /** True until the server has confirmed the removal. */
+  isPending: z.boolean(),
+});
+
+const remoteConfigSchema = z.object({ body: z.unknown().default(null) });
+
+export type Session = z.infer<typeof sessionSchema>;
+export type PullCursor = z.infer<typeof pullCursorSchema>;
+export type StoryRemoval = z.infer<typeof storyRemovalSchema>;
+export type ConnectionStatus = 'online' | 'offline' | 'unreachable';
+
+export interface Connection {
+  status: ConnectionStatus;
+  /** The phone's own report, which can be stale. */
+  isReportedOffline: boolean;
+}
+
+export interface SyncStores {
+  session: SingleRow<Session>;
+  /** By account uid. */
+  pullCursors: Table<PullCursor>;
+  /** By story id. A confirmed removal is kept, to be sent again if the server is restored from a backup. */
+  storyRemovals: Table<StoryRemoval>;
+  /** The last body of `GET /config`, which is validated when it is applied. */
+  remoteConfig: SingleRow<z.infer<typeof remoteConfigSchema>>;
+  /** In memory only. */
+  connection: StoreApi<Connection>;
+}
+
+export function createSyncStores(database: Database): SyncStores {
+  return {
+    session: createSingleRow(database, 'session', sessionSchema),
+    pullCursors: createTable(database, 'pullCursor', pullCursorSchema),
+    storyRemovals: createTable(database, 'storyRemoval', storyRemovalSchema),
+    remoteConfig: createSingleRow(database, 'remoteConfig', remoteConfigSchema),
+    connection: createStore<Connection>(() => ({ status: 'online', isReportedOffline: false })),
+  };
 }

@@ -1,0 +1,4 @@
+import type { components } from './generated/schema';
+
+/** The server's request and reply bodies, by name. */
+export type ApiSchemas = components['schemas'];
