@@ -1,9 +1,9 @@
 import { format } from 'date-fns/format';
 
-import type { components } from '../api/generated/schema';
+import type { Account } from '../domain/account';
 import { formatNumber } from '../domain/format';
 
-type Credits = Pick<components['schemas']['Account'], 'planCredits' | 'planRenewsAt' | 'freeCredits' | 'packCredits'>;
+type Credits = Pick<Account, 'planCredits' | 'planRenewsAt' | 'freeCredits' | 'packCredits'>;
 
 export function countCredits({ planCredits, freeCredits, packCredits }: Credits): number {
   return planCredits + freeCredits + packCredits;

@@ -4,16 +4,20 @@ import { z } from 'zod';
 export const REFERRAL_CREDITS = 5;
 
 const CODE_LENGTH = 8;
+// Messaging apps copy a whole message, so a pasted invitation is accepted too.
+const INVITATION_PATTERN = /Enter my code (\w+)/;
 
-/** Accepts a code as typed or pasted: in any case, with spaces, hyphens or the full stop after it. */
+function normalizeCode(input: string): string {
+  const code = INVITATION_PATTERN.exec(input)?.[1] ?? input;
+  return code
+    .normalize('NFKC')
+    .replace(/[^\p{L}\p{N}]/gu, '')
+    .toUpperCase();
+}
+
 export const referralCodeSchema = z
   .string()
-  .overwrite(text =>
-    text
-      .normalize('NFKC')
-      .replace(/[^\p{L}\p{N}]/gu, '')
-      .toUpperCase(),
-  )
+  .overwrite(normalizeCode)
   .length(CODE_LENGTH, `Enter the ${CODE_LENGTH} letters and numbers of your friend’s code.`);
 
 /** For example "K7MD 4QXP". */

@@ -1,5 +1,57 @@
-import type { ReactElement } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useCallback } from 'react';
+import { View } from 'react-native';
+
+import { countCredits, describeCredits } from '../../ai/credits';
+import type { Account } from '../../domain/account';
+import { formatCount } from '../../domain/format';
+import { useAccount } from '../../hooks/useAccount';
+import { useRefreshAccount } from '../../hooks/useRefreshAccount';
+import { useSetting } from '../../hooks/useSetting';
+import { AppText, Button, Caption, Card, IconTile, WrappingRow } from '../common';
+import { InviteCard } from '../referrals/InviteCard';
+
+interface BalanceCardProps {
+  account: Account;
+}
+
+function BalanceCard({ account }: BalanceCardProps): ReactElement {
+  const { navigate } = useNavigation();
+  const refreshAccount = useRefreshAccount();
+
+  // A friend's claim or another device can change the balance at any time.
+  useFocusEffect(
+    useCallback(() => {
+      refreshAccount();
+    }, [refreshAccount]),
+  );
+
+  return (
+    <Card>
+      <WrappingRow>
+        <View className="flex-1 basis-[12rem] flex-row items-center gap-3">
+          <IconTile symbol="sparkles" />
+          <View className="flex-1">
+            <AppText variant="heading">{formatCount(countCredits(account), 'AI request')}</AppText>
+            <Caption>{describeCredits(account)}</Caption>
+          </View>
+        </View>
+        <Button variant="tonal" size="small" label="Get more" onPress={() => navigate('Paywall', { cause: 'ai' })} />
+      </WrappingRow>
+    </Card>
+  );
+}
 
 export function AiSection(): ReactElement | null {
-  return null;
+  const account = useAccount();
+  const isAiHidden = useSetting('isAiHidden');
+  if (!account || isAiHidden) {
+    return null;
+  }
+  return (
+    <>
+      <BalanceCard account={account} />
+      <InviteCard account={account} />
+    </>
+  );
 }
