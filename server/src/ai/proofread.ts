@@ -5,7 +5,7 @@ import { locateCorrections } from './corrections';
 import { countWords } from './countWords';
 import type { ModelContext } from './languageModel';
 import { splitIntoChunks, type Passage } from './passages';
-import { buildInstructions } from './prompts';
+import { queryModel } from './queryModel';
 import type { BookKind, Correction, ProofreadRequest, ProofreadResult } from './schemas';
 
 const MAX_WORD_COUNT = 8_000;
@@ -24,19 +24,15 @@ const proofreadOutputSchema = z.object({
   ),
 });
 
-export function assertProofreadLimits(text: string): void {
+export function assertProofreadLimits({ text }: ProofreadRequest): void {
   if (text.length > MAX_TEXT_LENGTH || countWords(text) > MAX_WORD_COUNT) {
     throw new ApiError('chapter_too_long', `text exceeds ${MAX_WORD_COUNT} words or ${MAX_TEXT_LENGTH} characters`);
   }
 }
 
 async function proofreadChunk(context: ModelContext, kind: BookKind, passages: Passage[]): Promise<Correction[]> {
-  const output = await context.languageModel.generateOutput({
-    task: { type: 'proofread', input: { passages: passages.map(({ text }, id) => ({ id, text })) } },
-    instructions: buildInstructions('proofread', kind),
-    outputSchema: proofreadOutputSchema,
-    signal: context.signal,
-  });
+  const input = { passages: passages.map(({ text }, id) => ({ id, text })) };
+  const output = await queryModel(context, kind, { type: 'proofread', input }, proofreadOutputSchema);
   return passages.flatMap((passage, passageId) => {
     const quotedCorrections = output.corrections.filter(correction => correction.passageId === passageId);
     return quotedCorrections.length > 0 ? locateCorrections(passage, quotedCorrections) : [];

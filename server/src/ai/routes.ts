@@ -1,6 +1,6 @@
 import { Router } from 'express';
 
-import { parseRequest, type RouteDefinition, type RouteResponse } from '../http/route';
+import type { RouteDefinition } from '../http/route';
 import { assertProofreadLimits, proofreadText } from './proofread';
 import {
   gapsResponseSchema,
@@ -10,8 +10,9 @@ import {
   questionsResponseSchema,
   storyRequestSchema,
   structureResponseSchema,
+  type AiRequest,
 } from './schemas';
-import { serveAiRequest, type AiDependencies } from './service';
+import { createAiHandler, type AiDependencies, type AiOperation } from './service';
 import { findGaps, suggestQuestions, suggestStructure } from './suggestions';
 
 const structureRoute = {
@@ -21,7 +22,7 @@ const structureRoute = {
   summary: 'Suggest new chapters with their key moments',
   requestSchema: storyRequestSchema,
   responseSchema: structureResponseSchema,
-} satisfies RouteDefinition;
+} as const satisfies RouteDefinition;
 
 const gapsRoute = {
   method: 'post',
@@ -30,7 +31,7 @@ const gapsRoute = {
   summary: 'Find gaps in a story, each with a question that would fill it',
   requestSchema: storyRequestSchema,
   responseSchema: gapsResponseSchema,
-} satisfies RouteDefinition;
+} as const satisfies RouteDefinition;
 
 const questionsRoute = {
   method: 'post',
@@ -39,7 +40,7 @@ const questionsRoute = {
   summary: 'Suggest questions for one chapter',
   requestSchema: questionsRequestSchema,
   responseSchema: questionsResponseSchema,
-} satisfies RouteDefinition;
+} as const satisfies RouteDefinition;
 
 const proofreadRoute = {
   method: 'post',
@@ -48,56 +49,25 @@ const proofreadRoute = {
   summary: 'List corrections to the spelling, grammar and punctuation of a draft',
   requestSchema: proofreadRequestSchema,
   responseSchema: proofreadResponseSchema,
-} satisfies RouteDefinition;
+} as const satisfies RouteDefinition;
 
 export const aiRoutes = [structureRoute, gapsRoute, questionsRoute, proofreadRoute];
 
 export function createAiRouter(dependencies: AiDependencies): Router {
   const router = Router();
 
-  router.post(structureRoute.path, async (request, response: RouteResponse<typeof structureRoute>) => {
-    const body = parseRequest(structureRoute.requestSchema, request.body);
-    await serveAiRequest(dependencies, {
-      type: 'suggestStructure',
-      body,
-      generateResult: suggestStructure,
-      countItems: result => result.chapters.length,
-      response,
-    });
-  });
+  function addOperation<Body extends AiRequest, Result>(operation: AiOperation<Body, Result>): void {
+    router.post(operation.route.path, createAiHandler(dependencies, operation));
+  }
 
-  router.post(gapsRoute.path, async (request, response: RouteResponse<typeof gapsRoute>) => {
-    const body = parseRequest(gapsRoute.requestSchema, request.body);
-    await serveAiRequest(dependencies, {
-      type: 'findGaps',
-      body,
-      generateResult: findGaps,
-      countItems: result => result.gaps.length,
-      response,
-    });
-  });
-
-  router.post(questionsRoute.path, async (request, response: RouteResponse<typeof questionsRoute>) => {
-    const body = parseRequest(questionsRoute.requestSchema, request.body);
-    await serveAiRequest(dependencies, {
-      type: 'suggestQuestions',
-      body,
-      generateResult: suggestQuestions,
-      countItems: result => result.questions.length,
-      response,
-    });
-  });
-
-  router.post(proofreadRoute.path, async (request, response: RouteResponse<typeof proofreadRoute>) => {
-    const body = parseRequest(proofreadRoute.requestSchema, request.body);
-    assertProofreadLimits(body.text);
-    await serveAiRequest(dependencies, {
-      type: 'proofread',
-      body,
-      generateResult: proofreadText,
-      countItems: result => result.corrections.length,
-      response,
-    });
+  addOperation({ route: structureRoute, generateResult: suggestStructure, getItems: result => result.chapters });
+  addOperation({ route: gapsRoute, generateResult: findGaps, getItems: result => result.gaps });
+  addOperation({ route: questionsRoute, generateResult: suggestQuestions, getItems: result => result.questions });
+  addOperation({
+    route: proofreadRoute,
+    assertLimits: assertProofreadLimits,
+    generateResult: proofreadText,
+    getItems: result => result.corrections,
   });
 
   return router;

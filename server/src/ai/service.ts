@@ -1,12 +1,14 @@
 import { setMaxListeners } from 'node:events';
 import { finished } from 'node:stream/promises';
 
-import type { Response } from 'express';
+import type { RequestHandler, Response } from 'express';
+import type { z } from 'zod';
 
 import { getAccount } from '../accounts/getAccount';
 import type { Account } from '../accounts/schemas';
 import { chargeCredit, confirmCharge, refundCharge } from '../credits/service';
 import { ApiError } from '../errors';
+import { parseRequest } from '../http/route';
 import { refreshPlans, type PlanDependencies } from '../purchases/plans';
 import type { RateLimiter } from '../rateLimits/rateLimiter';
 import { LanguageModelError, type LanguageModel, type ModelContext } from './languageModel';
@@ -21,47 +23,57 @@ export interface AiDependencies extends PlanDependencies {
   aiTimeoutMs?: number;
 }
 
-interface AiOperation<Body, Result> {
-  type: AiRequestType;
-  body: Body;
+export interface AiOperation<Body, Result> {
+  route: {
+    path: string;
+    operationId: AiRequestType;
+    requestSchema: z.ZodType<NoInfer<Body>>;
+    responseSchema: z.ZodType<NoInfer<Result> & { account: Account }>;
+  };
+  /** Runs before the charge. */
+  assertLimits?: (body: Body) => void;
   generateResult: (context: ModelContext, body: Body) => Promise<Result>;
-  countItems: (result: Result) => number;
-  response: Response<NoInfer<Result> & { account: Account }>;
+  getItems: (result: Result) => unknown[];
 }
 
-/** Charges one credit and answers with the result. The charge stands only if a non-empty result is sent in full. */
-export async function serveAiRequest<Body extends AiRequest, Result>(
+/** The handler charges one credit, and keeps the charge only if it sends a non-empty result in full. */
+export function createAiHandler<Body extends AiRequest, Result>(
   dependencies: AiDependencies,
-  { type, body, generateResult, countItems, response }: AiOperation<Body, Result>,
-): Promise<void> {
+  { route, assertLimits, generateResult, getItems }: AiOperation<Body, Result>,
+): RequestHandler {
   const { database, rateLimiter, languageModel, aiTimeoutMs = DEFAULT_AI_TIMEOUT_MS } = dependencies;
-  const { uid } = response.req.session;
-  const requestKey = { uid, requestId: body.requestId };
-  if (!languageModel) {
-    throw new ApiError('ai_unavailable', 'The server has no language model configured');
-  }
-  const { signal, delivery } = monitorResponse(response, aiTimeoutMs);
 
-  await rateLimiter.consume('aiRequestByAccount', uid);
-  await refreshPlans(dependencies, uid);
-  await chargeCredit(database, { ...requestKey, storyId: body.storyId, type });
+  return async (request, response) => {
+    const body = parseRequest(route.requestSchema, request.body);
+    assertLimits?.(body);
+    const { uid } = request.session;
+    const requestKey = { uid, requestId: body.requestId };
+    if (!languageModel) {
+      throw new ApiError('ai_unavailable', 'The server has no language model configured');
+    }
+    const { signal, delivery } = monitorResponse(response, aiTimeoutMs);
 
-  try {
-    const result = await generateResult({ languageModel, signal }, body);
-    if (countItems(result) === 0) {
+    await rateLimiter.consume('aiRequestByAccount', uid);
+    await refreshPlans(dependencies, uid);
+    await chargeCredit(database, { ...requestKey, storyId: body.storyId, type: route.operationId });
+
+    try {
+      const result = await generateResult({ languageModel, signal }, body);
+      if (getItems(result).length === 0) {
+        await refundCharge(database, requestKey);
+      }
+      response.json({ ...result, account: await getAccount(database, uid) });
+    } catch (error) {
+      await refundCharge(database, requestKey);
+      throw error instanceof LanguageModelError ? new ApiError('ai_failed', error.message, { cause: error }) : error;
+    }
+
+    if (await delivery) {
+      await confirmCharge(database, requestKey);
+    } else {
       await refundCharge(database, requestKey);
     }
-    response.json({ ...result, account: await getAccount(database, uid) });
-  } catch (error) {
-    await refundCharge(database, requestKey);
-    throw error instanceof LanguageModelError ? new ApiError('ai_failed', error.message, { cause: error }) : error;
-  }
-
-  if (await delivery) {
-    await confirmCharge(database, requestKey);
-  } else {
-    await refundCharge(database, requestKey);
-  }
+  };
 }
 
 /**

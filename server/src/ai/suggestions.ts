@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import type { ModelContext } from './languageModel';
 import { prepareStory } from './modelStory';
-import { buildInstructions, MAX_GAPS, MAX_QUESTIONS, MAX_SUGGESTED_CHAPTERS } from './prompts';
+import { MAX_GAPS, MAX_QUESTIONS, MAX_SUGGESTED_CHAPTERS } from './prompts';
+import { queryModel } from './queryModel';
 import type { GapsResult, QuestionsRequest, QuestionsResult, StoryRequest, StructureResult } from './schemas';
 
 const MAX_TITLE_LENGTH = 120;
@@ -38,12 +39,7 @@ function createDuplicateFilter(existingTexts: string[]): (text: string) => boole
 
 export async function suggestStructure(context: ModelContext, request: StoryRequest): Promise<StructureResult> {
   const { input, wasExcerpted, answerAliases } = prepareStory(request);
-  const output = await context.languageModel.generateOutput({
-    task: { type: 'suggestStructure', input },
-    instructions: buildInstructions('suggestStructure', request.kind),
-    outputSchema: structureOutputSchema,
-    signal: context.signal,
-  });
+  const output = await queryModel(context, request.kind, { type: 'suggestStructure', input }, structureOutputSchema);
 
   const isNewTitle = createDuplicateFilter(request.chapters.map(chapter => chapter.title));
   const chapters = output.chapters.flatMap(chapter => {
@@ -60,12 +56,7 @@ export async function suggestStructure(context: ModelContext, request: StoryRequ
 
 export async function findGaps(context: ModelContext, request: StoryRequest): Promise<GapsResult> {
   const { input, wasExcerpted, chapterAliases } = prepareStory(request);
-  const output = await context.languageModel.generateOutput({
-    task: { type: 'findGaps', input },
-    instructions: buildInstructions('findGaps', request.kind),
-    outputSchema: gapsOutputSchema,
-    signal: context.signal,
-  });
+  const output = await queryModel(context, request.kind, { type: 'findGaps', input }, gapsOutputSchema);
 
   const isNewQuestion = createDuplicateFilter(request.answers.map(answer => answer.question));
   const gaps = output.gaps.flatMap(gap => {
@@ -81,13 +72,9 @@ export async function findGaps(context: ModelContext, request: StoryRequest): Pr
 }
 
 export async function suggestQuestions(context: ModelContext, request: QuestionsRequest): Promise<QuestionsResult> {
-  const { input, wasExcerpted, chapterAliases } = prepareStory(request);
-  const output = await context.languageModel.generateOutput({
-    task: { type: 'suggestQuestions', input: { ...input, chapterId: chapterAliases.getAlias(request.chapterId) } },
-    instructions: buildInstructions('suggestQuestions', request.kind),
-    outputSchema: questionsOutputSchema,
-    signal: context.signal,
-  });
+  const { input: story, wasExcerpted, chapterAliases } = prepareStory(request);
+  const input = { ...story, chapterId: chapterAliases.getAlias(request.chapterId) };
+  const output = await queryModel(context, request.kind, { type: 'suggestQuestions', input }, questionsOutputSchema);
 
   const questions = output.questions
     .flatMap(question => parseLine(question, MAX_SENTENCE_LENGTH) ?? [])
