@@ -1,6 +1,6 @@
-import { format } from 'date-fns/format';
 import { subDays } from 'date-fns/subDays';
 
+import { formatDateKey } from '../../src/domain/progress';
 import { BUNDLED_QUESTIONS } from '../../src/questions/bank';
 import { createAnswer } from '../../src/store/actions/answerActions';
 import { updateEntity } from '../../src/store/actions/entityActions';
@@ -43,7 +43,7 @@ export function seedSampleLibrary(stores: Stores): void {
   for (let dayOffset = 0; dayOffset < PROGRESS_DAY_COUNT; dayOffset += 1) {
     const wordCount = DAILY_WORD_COUNTS[dayOffset % DAILY_WORD_COUNTS.length];
     if (wordCount) {
-      stores.dailyWords.setRow(format(subDays(Date.now(), dayOffset), 'yyyy-MM-dd'), wordCount);
+      stores.dailyWords.setRow(formatDateKey(subDays(Date.now(), dayOffset)), wordCount);
     }
   }
 }

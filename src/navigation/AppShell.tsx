@@ -6,6 +6,7 @@ import { StatusBanner } from '../components/app/StatusBanner';
 import { PurchaseProvider } from '../components/purchases/PurchaseProvider';
 import { SheetHost } from '../components/sheets';
 import { SyncProvider } from '../components/sync/SyncProvider';
+import { useStores } from '../context/StoresContext';
 import { useColors } from '../hooks/useColors';
 import { useSetting } from '../hooks/useSetting';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
@@ -13,6 +14,7 @@ import { RootNavigator } from './RootNavigator';
 
 /** Nothing that can send a request is mounted until the age gate is passed. */
 export function AppShell(): ReactElement {
+  const { editors } = useStores();
   const { background } = useColors();
   const ageAnswer = useSetting('ageAnswer');
 
@@ -20,7 +22,10 @@ export function AppShell(): ReactElement {
     return <WelcomeScreen />;
   }
   return (
-    <NavigationContainer theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
+    <NavigationContainer
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
+      onStateChange={editors.flushEditors}
+    >
       <SyncProvider>
         <PurchaseProvider>
           <SheetHost>

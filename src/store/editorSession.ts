@@ -1,6 +1,5 @@
-import { format } from 'date-fns/format';
-
 import { countAnswerWords } from '../domain/answers';
+import { formatDateKey } from '../domain/progress';
 import { type EntityRecord, getRecordText } from '../domain/records';
 import { writeText } from './actions/textActions';
 import type { Stores } from './stores';
@@ -52,7 +51,7 @@ export function createEditorSession(stores: Stores, entityId: string, createEnti
 
     const addedWordCount = countRecordWords(library.getRecord(entityId)) - previousWordCount;
     if (addedWordCount > 0) {
-      const date = format(Date.now(), 'yyyy-MM-dd');
+      const date = formatDateKey(new Date());
       addedWordsByDate.set(date, (addedWordsByDate.get(date) ?? 0) + addedWordCount);
     }
   }

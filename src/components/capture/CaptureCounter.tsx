@@ -16,7 +16,7 @@ export interface CaptureCounterProps {
 export function CaptureCounter({ storyId, progress }: CaptureCounterProps): ReactElement {
   const { navigate } = useNavigation();
   return (
-    <WrappingRow className="-mb-2 -mr-3 -mt-1">
+    <WrappingRow className="-mb-2 -mt-1">
       <ProgressBar
         label="Questions answered"
         value={progress.answeredCount}
@@ -29,6 +29,7 @@ export function CaptureCounter({ storyId, progress }: CaptureCounterProps): Reac
         size="small"
         icon="list"
         label="All questions"
+        className="-mr-3"
         onPress={() => navigate('AllQuestions', { storyId })}
       />
     </WrappingRow>

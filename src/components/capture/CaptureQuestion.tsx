@@ -43,6 +43,7 @@ export function CaptureQuestion({ content, question, flow }: CaptureQuestionProp
   useEffect(() => updateStoryState(stores, story.id, { questionId: question.id }), [question.id, stores, story.id]);
 
   const hasAnswer = cardAnswers.answers.length > 0;
+  const hasText = cardAnswers.answers.some(({ id, text }) => id === cardAnswers.answerId && text !== '');
   const previousQuestion = progress.questions[progress.questions.indexOf(question) - 1];
   const leaveQuestion = (): void => flow.leaveQuestion(question, initialStatus);
   const openMenu = (): void =>
@@ -72,7 +73,7 @@ export function CaptureQuestion({ content, question, flow }: CaptureQuestionProp
             autoFocus={autoFocus}
             prompt={question.text}
             hint={question.hint}
-            hasText={hasAnswer}
+            hasText={hasText}
             header={header}
           >
             <AnswerSwitcher question={question} cardAnswers={cardAnswers} />
@@ -81,19 +82,18 @@ export function CaptureQuestion({ content, question, flow }: CaptureQuestionProp
       </ScreenBody>
       {isKeyboardVisible ? (
         <KeyboardBar
-          status={<SaveIndicator hasText={hasAnswer} />}
+          status={<SaveIndicator hasText={hasText} />}
           action={<Button size="small" label="Save & next" onPress={leaveQuestion} />}
         />
       ) : (
         <ScreenFooter className="flex-row flex-wrap">
-          {previousQuestion && (
-            <Button
-              variant="neutral"
-              label="Previous"
-              className="grow"
-              onPress={() => flow.showQuestion(previousQuestion)}
-            />
-          )}
+          <Button
+            variant="neutral"
+            label="Previous"
+            className="grow"
+            isDisabled={!previousQuestion}
+            onPress={() => previousQuestion && flow.showQuestion(previousQuestion)}
+          />
           <Button variant="neutral" label="Skip" className="grow" onPress={leaveQuestion} />
           <Button label="Save & next" className="grow-[6]" onPress={leaveQuestion} />
         </ScreenFooter>

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { BookCover } from './BookCover';
 
-const LEFT_STYLE = { transform: [{ translateX: -88 }, { translateY: 12 }, { rotate: '-10deg' }] };
-const RIGHT_STYLE = { transform: [{ translateX: 88 }, { translateY: 12 }, { rotate: '10deg' }] };
+const LEFT_STYLE = { transform: [{ translateX: -80 }, { translateY: 12 }, { rotate: '-10deg' }] };
+const RIGHT_STYLE = { transform: [{ translateX: 80 }, { translateY: 12 }, { rotate: '10deg' }] };
 
 export function CoverFan(): ReactElement {
   return (

@@ -27,7 +27,7 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 max-w-full grow items-center justify-center rounded-tile px-3 active:opacity-70 ${isSelected ? 'bg-surface' : 'bg-muted'}`}
+            className={`min-h-11 max-w-full grow items-center justify-center rounded-tile px-3 active:opacity-70 ${isSelected ? 'bg-surface dark:bg-mutedForeground/25' : 'bg-muted'}`}
             style={isSelected ? SHADOWS.card : undefined}
           >
             <AppText variant="captionStrong" color={isSelected ? 'foreground' : 'mutedForeground'}>

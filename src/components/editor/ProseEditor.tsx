@@ -4,6 +4,7 @@ import { TextInput, View } from 'react-native';
 import { useStores } from '../../context/StoresContext';
 import { useAppStateChange } from '../../hooks/useAppStateChange';
 import { useColors } from '../../hooks/useColors';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useProseClass } from '../../hooks/useProseClass';
 import { createEditorSession } from '../../store/editorSession';
@@ -28,6 +29,7 @@ function ProseInput({ entityId, createEntity, label, placeholder, autoFocus, onS
   const stores = useStores();
   const colors = useColors();
   const proseClass = useProseClass();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [session] = useState(() => createEditorSession(stores, entityId, createEntity));
   const isStale = useLibrary(session.isStale);
 
@@ -41,7 +43,7 @@ function ProseInput({ entityId, createEntity, label, placeholder, autoFocus, onS
 
   // Out of the layout flow, the input cannot grow with its text. It scrolls instead, and keeps the caret in view.
   return (
-    <View className="min-h-32 grow">
+    <View className={`grow ${isKeyboardVisible ? 'min-h-10' : 'min-h-40'}`}>
       <View className="absolute inset-0">
         <TextInput
           multiline

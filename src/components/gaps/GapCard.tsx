@@ -18,7 +18,7 @@ function ThresholdMeter({ count, minimum, noun }: ThresholdMeterProps): ReactEle
   const isMet = count >= minimum;
   const label = isMet ? formatCount(count, noun) : `${count} of ${formatCount(minimum, noun)}`;
   return (
-    <View className="min-w-[7rem] flex-1 gap-1">
+    <View className="max-w-full grow gap-1">
       <Caption aria-hidden>{label}</Caption>
       <ProgressBar label={label} value={count} total={minimum} color={isMet ? 'success' : 'star'} />
     </View>
@@ -48,7 +48,7 @@ export function GapCard({ content, chapter, chapterNumber, isExpanded, onToggle 
       >
         <IconTile symbol={chapterNumber} />
         <WrappingRow className="flex-1">
-          <View className="min-w-[6rem] flex-1">
+          <View className="min-w-24 flex-1">
             <AppText variant="heading">{chapter.title}</AppText>
             {!hasMeters && (
               <Caption>{`${formatCount(answers.length, 'answer')} · ${formatCount(wordCount, 'word')}`}</Caption>

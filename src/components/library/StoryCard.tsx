@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { useSheet } from '../../context/SheetContext';
 import type { StoryContent } from '../../domain/entities';
@@ -10,6 +10,8 @@ import { AppText, Badge, BookCover, Button, Caption, Card, MenuButton, ProgressB
 import { StoryMenuSheet } from '../story/StoryMenuSheet';
 import { StorySyncIcon } from '../sync/StorySyncIcon';
 import { useStorySummary } from './useStorySummary';
+
+const MAX_FONT_SCALE_BESIDE_COVER = 1.4;
 
 const RESUME_LABELS: Record<StoryTab, string> = {
   capture: 'Continue answering',
@@ -46,6 +48,7 @@ export function StoryCard({ content, isFeatured }: StoryCardProps): ReactElement
   const { showSheet } = useSheet();
   const { resumeStory } = useStoryNavigation();
   const { badge, details, progress } = useStorySummary(content);
+  const isStacked = useWindowDimensions().fontScale > MAX_FONT_SCALE_BESIDE_COVER;
   return (
     <Card className="">
       <Pressable
@@ -54,7 +57,7 @@ export function StoryCard({ content, isFeatured }: StoryCardProps): ReactElement
         className="flex-row flex-wrap items-center gap-4 p-4 active:opacity-70"
       >
         <BookCover kind={story.kind} title={story.title} width={isFeatured ? 96 : 56} />
-        <View className="min-w-[9rem] flex-1 gap-1">
+        <View className={`shrink grow gap-1 ${isStacked ? 'basis-full' : 'basis-[9rem]'}`}>
           {/* Reversed, so that a screen reader starts with the title. */}
           <View className="flex-col-reverse gap-1">
             <AppText

@@ -1,0 +1,35 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildAnswer, buildChapter, buildContent } from '../builders';
+import { advanceTime, launchSeededApp, openStory, pressButton, pressControl, typeText } from '../renderApp';
+
+beforeEach(async () => {
+  const chapter = buildChapter();
+  const answers = [buildAnswer({ chapterId: chapter.id, text: 'We left.' }), buildAnswer({ text: 'Nobody waved.' })];
+  await launchSeededApp({ stories: [buildContent({ chapters: [chapter], answers })] });
+  await openStory('Alder Lane', 'Gaps');
+});
+
+it('marks a chapter with 1 short linked answer as thin and suggests questions', () => {
+  expect(screen.getByText('Thin')).toBeOnTheScreen();
+  expect(screen.getAllByRole('button', { name: /Nothing yet/ })).toHaveLength(3);
+});
+
+it('links the answer to a suggested question to the chapter', async () => {
+  fireEvent.press(screen.getAllByRole('button', { name: /Nothing yet/ })[0]);
+  await advanceTime();
+
+  typeText('Your answer', 'On the platform.');
+  await pressButton('Done');
+
+  expect(screen.getByRole('progressbar', { name: '2 of 3 answers' })).toBeOnTheScreen();
+});
+
+it('links an existing answer to the chapter', async () => {
+  await pressButton('Link an answer');
+
+  await pressControl('checkbox', 'Nobody waved.');
+  await pressButton('Done');
+
+  expect(screen.getByRole('progressbar', { name: '2 of 3 answers' })).toBeOnTheScreen();
+});
