@@ -3,6 +3,7 @@ import type { StackScreenProps } from '@react-navigation/stack';
 
 import type { StoryContent } from '../domain/entities';
 import type { TextVersion } from '../domain/history';
+import type { TextRange } from '../domain/searchText';
 import type { QuestionFilter } from '../questions/questionSections';
 import type { NewAnswer } from '../store/actions/answerActions';
 
@@ -27,7 +28,8 @@ export type RootStackParamList = {
   DraftComplete: { storyId: string };
   History: { entityId: string };
   Version: { entityId: string; version: TextVersion };
-  Reader: { storyId: string };
+  /** `target` opens a chapter, at the marked `range` of its draft if given, in place of the saved position. */
+  Reader: { storyId: string; target?: { chapterId: string; range?: TextRange } };
   Search: { storyId?: string };
   Export: { storyId?: string };
   Restore: undefined;

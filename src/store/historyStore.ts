@@ -17,6 +17,7 @@ export interface HistoryStore {
   addVersion(entityId: string, text: string, reason: VersionReason): void;
   /** Keeps a version if a typed change calls for one. */
   recordEdit(entityId: string, previousText: string, nextText: string): void;
+  hasVersions(entityId: string): boolean;
   /** Reads the entity's versions, newest first. */
   loadVersions(entityId: string): Promise<TextVersion[]>;
   /** Stores `versions` (newest first) for an entity that has none. */
@@ -88,6 +89,7 @@ export function createHistoryStore(database: Database): HistoryStore {
   return {
     addVersion,
     recordEdit,
+    hasVersions: entityId => listVersions(entityId).length > 0,
     async loadVersions(entityId) {
       const versions = listVersions(entityId);
       const rowIds = versions.map(version => buildRowId(entityId, version));

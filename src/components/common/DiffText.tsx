@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 
 import type { DiffSegment } from '../../domain/textDiff';
 import { AppText } from './AppText';
@@ -21,9 +21,12 @@ export function DiffText({ segments }: DiffTextProps): ReactElement {
         type === 'same' ? (
           text
         ) : (
-          <AppText key={index} variant="excerpt" {...CHANGE_STYLES[type]}>
-            {text}
-          </AppText>
+          <Fragment key={index}>
+            {type === 'added' && segments[index - 1]?.type === 'removed' && ' '}
+            <AppText variant="excerpt" {...CHANGE_STYLES[type]}>
+              {text}
+            </AppText>
+          </Fragment>
         ),
       )}
     </AppText>

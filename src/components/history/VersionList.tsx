@@ -32,14 +32,17 @@ export interface VersionListProps {
 }
 
 export function VersionList({ entityId, onSelect }: VersionListProps): ReactElement {
-  const { history } = useStores();
+  const { editors, history } = useStores();
   const {
     data: versions,
     isError,
     refetch,
   } = useQuery({
     queryKey: ['history', entityId],
-    queryFn: () => history.loadVersions(entityId),
+    queryFn() {
+      editors.flushEditors();
+      return history.loadVersions(entityId);
+    },
     gcTime: 0,
   });
 

@@ -4,6 +4,7 @@ import { type BookKind, storySchema } from '../../domain/entities';
 import { listChildRecords, type StoryRecords } from '../../domain/records';
 import { DEFAULT_STORY_STATE, type StoryState } from '../preferenceStores';
 import type { Stores } from '../stores';
+import { removeAiReviews } from './aiActions';
 import { createId, getTimestamp, readStoryContent, updateEntity } from './entityActions';
 
 export interface NewStory {
@@ -64,11 +65,13 @@ export function importStory(stores: Stores, source: StoryRecords): string {
 }
 
 /** Erases this device's copy of a story, with its History. The server is not told. */
-export function removeStoryFromDevice({ library, history, storyStates, editors }: Stores, storyId: string): void {
+export function removeStoryFromDevice(stores: Stores, storyId: string): void {
+  const { library, history, storyStates, editors } = stores;
   editors.flushEditors();
   // The story record goes first, so that an interrupted removal never shows a partial story.
   const records = library.listRecords(storyId).reverse();
   library.removeRecords(records);
   records.forEach(record => history.removeVersions(record.entity.id));
   storyStates.removeRow(storyId);
+  removeAiReviews(stores, storyId);
 }

@@ -1,5 +1,6 @@
 import type { EntityType } from '../../domain/entities';
 import type { Stores } from '../stores';
+import { removeAiReviews } from './aiActions';
 import { getTimestamp, updateEntity } from './entityActions';
 import { writeText } from './textActions';
 
@@ -23,4 +24,5 @@ export function purgeEntity(stores: Stores, entityType: 'answer' | 'chapter', en
   writeText(stores, entityId, '');
   updateEntity(stores, entityType, entityId, { purgedAt: getTimestamp() });
   stores.history.removeVersions(entityId);
+  removeAiReviews(stores, entityId);
 }
