@@ -87,7 +87,7 @@ CREATE TABLE "sync_records" (
 	"byte_count" integer NOT NULL,
 	"is_counted" boolean NOT NULL,
 	"removal_reason" text,
-	"entity" json,
+	"entity_json" text,
 	CONSTRAINT "sync_records_uid_entity_id_pk" PRIMARY KEY("uid","entity_id")
 );
 --> statement-breakpoint
@@ -103,6 +103,6 @@ CREATE UNIQUE INDEX "sync_records_version_index" ON "sync_records" USING btree (
 CREATE INDEX "sync_records_story_index" ON "sync_records" USING btree ("story_id","uid","entity_type","entity_id");--> statement-breakpoint
 -- Drizzle's schema cannot express column compression. lz4 is faster than the default, but optional in PostgreSQL builds.
 DO $$ BEGIN
-	ALTER TABLE "sync_records" ALTER COLUMN "entity" SET COMPRESSION lz4;
+	ALTER TABLE "sync_records" ALTER COLUMN "entity_json" SET COMPRESSION lz4;
 EXCEPTION WHEN feature_not_supported THEN NULL;
 END $$;

@@ -6,6 +6,7 @@ import { accounts } from '../accounts/tables';
 import type { Database, Queryable } from '../db/database';
 import { computeSha256 } from '../hash';
 import { serverState } from '../serverState/tables';
+import type { AccountTotals } from '../sync/planPush';
 import { sessions } from './tables';
 
 const TOKEN_BYTE_COUNT = 32;
@@ -18,8 +19,8 @@ export interface Session {
   tokenHash: string;
   uid: string;
   deviceId: string;
-  // Read with the token, so that an empty sync poll takes one query.
-  syncCounter: number;
+  // Read with the token, so that an empty sync poll takes one query and a push three.
+  totals: AccountTotals;
   syncEpoch: string;
 }
 
@@ -38,7 +39,7 @@ export function createSessionFinder(database: Database): (token: string) => Prom
       uid: sessions.uid,
       deviceId: sessions.deviceId,
       lastUsedAt: sessions.lastUsedAt,
-      syncCounter: accounts.syncCounter,
+      totals: { syncCounter: accounts.syncCounter, syncedBytes: accounts.syncedBytes },
       syncEpoch: serverState.syncEpoch,
     })
     .from(sessions)

@@ -28,11 +28,11 @@ export function createDatabase(databaseUrl: string, logger: Logger, poolSize?: n
 /** Use this instead of `database.transaction`, which leaks its pool slot when BEGIN fails on a dropped connection. */
 export async function runTransaction<Result>(
   database: Database,
-  callback: (transaction: Transaction) => Promise<Result>,
+  callback: (transaction: Transaction, client: pg.PoolClient) => Promise<Result>,
 ): Promise<Result> {
   const client = await database.$client.connect();
   try {
-    return await drizzle(client).transaction(callback);
+    return await drizzle(client).transaction(transaction => callback(transaction, client));
   } finally {
     client.release();
   }

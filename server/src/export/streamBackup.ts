@@ -1,4 +1,4 @@
-import { and, eq, gt, isNull, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull } from 'drizzle-orm';
 
 import type { Database } from '../db/database';
 import type { EntityType } from '../sync/schemas';
@@ -26,7 +26,7 @@ async function* streamChildren(
   let hasMore = true;
   while (hasMore) {
     const rows = await database
-      .select({ entityId: syncRecords.entityId, entityJson: sql<string>`${syncRecords.entity}::text` })
+      .select({ entityId: syncRecords.entityId, entityJson: syncRecords.entityJson })
       .from(syncRecords)
       .where(
         and(
@@ -46,16 +46,12 @@ async function* streamChildren(
   }
 }
 
-/** Serialises a non-empty object without its closing brace, so that more fields can follow. */
-function openJsonObject(value: unknown): string {
-  return JSON.stringify(value).slice(0, -1);
-}
-
 /** Yields the JSON text of a backup of `stories`. */
 export async function* streamBackup(database: Database, stories: SyncRecordRow[]): AsyncGenerator<string> {
-  yield `${openJsonObject({ formatVersion: BACKUP_FORMAT_VERSION, exportedAt: new Date() })},"stories":[`;
+  yield `{"formatVersion":${BACKUP_FORMAT_VERSION},"exportedAt":"${new Date().toISOString()}","stories":[`;
   for (const [index, story] of stories.entries()) {
-    yield (index > 0 ? ',' : '') + openJsonObject(story.entity);
+    // The story's closing brace is left off, so that its children can follow as fields.
+    yield (index > 0 ? ',' : '') + story.entityJson?.slice(0, -1);
     for (const entityType of CHILD_ENTITY_TYPES) {
       yield `,"${entityType}s":[`;
       yield* streamChildren(database, story, entityType);

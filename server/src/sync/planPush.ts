@@ -3,21 +3,23 @@ import { isCountedInStory, measureEntityBytes } from './records';
 import type { EntityType, RejectedChange, SyncChange } from './schemas';
 import type { RecordMetadata, RecordWrite } from './tables';
 
-export interface StoredState {
+export interface AccountTotals {
   syncCounter: number;
   syncedBytes: number;
+}
+
+interface StoredState {
+  totals: AccountTotals;
   /** The stored records of the changed entities and of their stories. */
   metadataById: Map<string, RecordMetadata>;
   /** The number of counted records, by `getCountKey`. */
   entityCounts: Map<string, number>;
 }
 
-export interface PushPlan {
+export interface PushPlan extends AccountTotals {
   writes: RecordWrite[];
   conflictingIds: string[];
   rejectedChanges: RejectedChange[];
-  syncCounter: number;
-  syncedBytes: number;
 }
 
 export function getCountKey({ storyId, entityType }: { storyId: string; entityType: EntityType }): string {
@@ -31,7 +33,8 @@ export function getCountDelta(change: SyncChange, stored: RecordMetadata | undef
 
 /** Decides each change in order. A limit rejects only a change that increases what it limits. */
 export function planPush(changes: SyncChange[], state: StoredState): PushPlan {
-  const { syncCounter, syncedBytes, metadataById } = state;
+  const { metadataById } = state;
+  const { syncCounter, syncedBytes } = state.totals;
   const entityCounts = new Map(state.entityCounts);
   const plan: PushPlan = { writes: [], conflictingIds: [], rejectedChanges: [], syncCounter, syncedBytes };
 

@@ -1,73 +1,87 @@
-import { and, count, eq, inArray, sql } from 'drizzle-orm';
+import type pg from 'pg';
 
-import { accounts } from '../accounts/tables';
 import type { Session } from '../auth/sessions';
-import type { Transaction } from '../db/database';
 import { getCountKey, type PushPlan } from './planPush';
-import { syncRecords, type RecordMetadata, type SyncRecordRow } from './tables';
+import type { EntityType } from './schemas';
+import type { RecordMetadata } from './tables';
+
+// These are prepared SQL statements, because building them with Drizzle costs more than running them.
+
+/** The pool, or the client of an open transaction. */
+export type Connection = pg.Pool | pg.PoolClient;
+
+export class ConcurrentWriteError extends Error {}
 
 export async function getMetadataById(
-  transaction: Transaction,
+  connection: Connection,
   uid: string,
   entityIds: string[],
 ): Promise<Map<string, RecordMetadata>> {
-  const { entityId, entityType, storyId, version, byteCount, isCounted, removalReason } = syncRecords;
-  const rows = await transaction
-    .select({ entityId, entityType, storyId, version, byteCount, isCounted, removalReason })
-    .from(syncRecords)
-    .where(and(eq(syncRecords.uid, uid), inArray(entityId, entityIds)));
+  const { rows } = await connection.query<RecordMetadata>({
+    name: 'get_record_metadata',
+    // `version` is cast because pg returns a bigint as a string.
+    text: `
+      select entity_id as "entityId", entity_type as "entityType", story_id as "storyId", version::float8,
+        byte_count as "byteCount", is_counted as "isCounted", removal_reason as "removalReason"
+      from sync_records
+      where uid = $1 and entity_id = any($2)`,
+    values: [uid, entityIds],
+  });
   return new Map(rows.map(row => [row.entityId, row]));
 }
 
 export async function getEntityCounts(
-  transaction: Transaction,
+  connection: Connection,
   uid: string,
   storyIds: string[],
 ): Promise<Map<string, number>> {
   if (storyIds.length === 0) {
     return new Map();
   }
-  const { storyId, entityType, isCounted } = syncRecords;
-  const rows = await transaction
-    .select({ storyId, entityType, entityCount: count() })
-    .from(syncRecords)
-    .where(and(eq(syncRecords.uid, uid), inArray(storyId, storyIds), eq(isCounted, true)))
-    .groupBy(storyId, entityType);
+  const { rows } = await connection.query<{ storyId: string; entityType: EntityType; entityCount: number }>({
+    name: 'get_entity_counts',
+    text: `
+      select story_id as "storyId", entity_type as "entityType", count(*)::integer as "entityCount"
+      from sync_records
+      where uid = $1 and story_id = any($2) and is_counted
+      group by story_id, entity_type`,
+    values: [uid, storyIds],
+  });
   return new Map(rows.map(row => [getCountKey(row), row.entityCount]));
 }
 
-export async function getRecords(transaction: Transaction, uid: string, entityIds: string[]): Promise<SyncRecordRow[]> {
-  if (entityIds.length === 0) {
-    return [];
-  }
-  return transaction
-    .select()
-    .from(syncRecords)
-    .where(and(eq(syncRecords.uid, uid), inArray(syncRecords.entityId, entityIds)));
-}
-
-/** Stores `writes` and the account's new totals. The caller holds the lock on the account's row. */
+/**
+ * Stores `writes` and the account's new totals in one atomic statement, which locks the account's row.
+ * Stores nothing, and throws `ConcurrentWriteError`, when another write has advanced the account's counter.
+ */
 export async function writeRecords(
-  transaction: Transaction,
+  connection: Connection,
   { uid, deviceId }: Session,
   { writes, syncCounter, syncedBytes }: Pick<PushPlan, 'writes' | 'syncCounter' | 'syncedBytes'>,
 ): Promise<void> {
   if (writes.length === 0) {
     return;
   }
-  await transaction
-    .insert(syncRecords)
-    .values(writes.map(write => ({ ...write, uid, deviceId })))
-    .onConflictDoUpdate({
-      target: [syncRecords.uid, syncRecords.entityId],
-      set: {
-        version: sql`excluded.version`,
-        deviceId: sql`excluded.device_id`,
-        byteCount: sql`excluded.byte_count`,
-        isCounted: sql`excluded.is_counted`,
-        removalReason: sql`excluded.removal_reason`,
-        entity: sql`excluded.entity`,
-      },
-    });
-  await transaction.update(accounts).set({ syncCounter, syncedBytes }).where(eq(accounts.uid, uid));
+  const expectedCounter = syncCounter - writes.length;
+  const { rowCount } = await connection.query({
+    name: 'write_records',
+    text: `
+      with account as (
+        update accounts set sync_counter = $3, synced_bytes = $4 where uid = $1 and sync_counter = $2 returning uid
+      )
+      insert into sync_records
+        (uid, device_id, entity_id, entity_type, story_id, version, byte_count, is_counted, removal_reason, entity_json)
+      select uid, $5, "entityId", "entityType", "storyId", version, "byteCount", "isCounted", "removalReason", entity
+      from account, json_to_recordset($6) as writes(
+        "entityId" uuid, "entityType" text, "storyId" uuid, version bigint,
+        "byteCount" integer, "isCounted" boolean, "removalReason" text, entity text
+      )
+      on conflict (uid, entity_id) do update set
+        device_id = excluded.device_id, version = excluded.version, byte_count = excluded.byte_count,
+        is_counted = excluded.is_counted, removal_reason = excluded.removal_reason, entity_json = excluded.entity_json`,
+    values: [uid, expectedCounter, syncCounter, syncedBytes, deviceId, JSON.stringify(writes)],
+  });
+  if (rowCount === 0) {
+    throw new ConcurrentWriteError(`sync_counter is no longer ${expectedCounter}`);
+  }
 }

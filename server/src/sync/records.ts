@@ -26,13 +26,13 @@ export function isCountedInStory(change: SyncChange): boolean {
 }
 
 export function convertToSyncRecord(row: SyncRecordRow, callerDeviceId: string): SyncRecord {
-  const { entityType, entityId, storyId, version, entity, removalReason } = row;
+  const { entityType, entityId, storyId, version, entityJson, removalReason } = row;
   return {
     entityType,
     entityId,
     storyId,
     version,
-    entity,
+    entity: entityJson === null ? null : JSON.parse(entityJson),
     removalReason,
     isFromSameDevice: row.deviceId === callerDeviceId,
   };

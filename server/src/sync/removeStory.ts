@@ -15,9 +15,9 @@ export async function removeStory(
   storyId: string,
   removalReason: RemovalReason,
 ): Promise<void> {
-  await runTransaction(database, async transaction => {
+  await runTransaction(database, async (transaction, client) => {
     const account = await lockAccount(transaction, session.uid);
-    const stored = (await getMetadataById(transaction, session.uid, [storyId])).get(storyId);
+    const stored = (await getMetadataById(client, session.uid, [storyId])).get(storyId);
     if (stored?.removalReason) {
       return;
     }
@@ -39,7 +39,7 @@ export async function removeStory(
       byteCount: 0,
       isCounted: false,
     };
-    await writeRecords(transaction, session, {
+    await writeRecords(client, session, {
       writes: [removal],
       syncCounter: removal.version,
       syncedBytes: deletedRows.reduce((total, row) => total - row.byteCount, account.syncedBytes),

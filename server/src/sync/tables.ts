@@ -1,15 +1,4 @@
-import {
-  bigint,
-  boolean,
-  index,
-  integer,
-  json,
-  pgTable,
-  primaryKey,
-  text,
-  uniqueIndex,
-  uuid,
-} from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { accounts } from '../accounts/tables';
 import type { Entity, EntityType, RemovalReason } from './schemas';
@@ -30,9 +19,10 @@ export const syncRecords = pgTable(
     byteCount: integer('byte_count').notNull(),
     /** Whether the record counts towards its story's limit for `entityType`. */
     isCounted: boolean('is_counted').notNull(),
-    /** Set, with a null `entity`, on the record that a removed story leaves. */
+    /** Set, with a null `entityJson`, on the record that a removed story leaves. */
     removalReason: text('removal_reason').$type<RemovalReason>(),
-    entity: json('entity').$type<Entity>(),
+    /** Text, because no query reads inside it and a json column would parse it again on every write. */
+    entityJson: text('entity_json'),
   },
   table => [
     primaryKey({ columns: [table.uid, table.entityId] }),
@@ -42,5 +32,5 @@ export const syncRecords = pgTable(
 );
 
 export type SyncRecordRow = typeof syncRecords.$inferSelect;
-export type RecordWrite = Omit<SyncRecordRow, 'uid' | 'deviceId'>;
-export type RecordMetadata = Omit<RecordWrite, 'entity'>;
+export type RecordMetadata = Omit<SyncRecordRow, 'uid' | 'deviceId' | 'entityJson'>;
+export type RecordWrite = RecordMetadata & { entity: Entity | null };
