@@ -14,7 +14,12 @@ const sessionSchema = z.object({
   isExpired: z.boolean().default(false),
 });
 
-const pullCursorSchema = z.object({ version: z.int(), epoch: z.string().optional() });
+const pullCursorSchema = z.object({
+  version: z.int(),
+  epoch: z.string().optional(),
+  /** Stories that were pulled but do not sync here: their story record has not arrived, or is device-only. */
+  unlinkedStoryIds: z.array(z.string()),
+});
 
 const storyRemovalSchema = z.object({
   ownerUid: z.string(),
@@ -25,12 +30,12 @@ const storyRemovalSchema = z.object({
 
 const remoteConfigSchema = z.object({ body: z.unknown().default(null) });
 
-export type Session = z.infer<typeof sessionSchema>;
+type Session = z.infer<typeof sessionSchema>;
 export type PullCursor = z.infer<typeof pullCursorSchema>;
 export type StoryRemoval = z.infer<typeof storyRemovalSchema>;
 export type ConnectionStatus = 'online' | 'offline' | 'unreachable';
 
-export interface Connection {
+interface Connection {
   status: ConnectionStatus;
   /** The phone's own report, which can be stale. */
   isReportedOffline: boolean;
@@ -42,10 +47,14 @@ export interface SyncStores {
   pullCursors: Table<PullCursor>;
   /** By story id. A confirmed removal is kept, to be sent again if the server is restored from a backup. */
   storyRemovals: Table<StoryRemoval>;
+  /** The owner's uid, by story id, of each account story that was moved to Trash while its owner was signed out. */
+  localDeletions: Table<string>;
   /** The last body of `GET /config`, which is validated when it is applied. */
   remoteConfig: SingleRow<z.infer<typeof remoteConfigSchema>>;
   /** In memory only. */
   connection: StoreApi<Connection>;
+  /** In memory only. True from a complete pull until sign-out or a reset of the cursor. */
+  hasPulled: StoreApi<boolean>;
 }
 
 export function createSyncStores(database: Database): SyncStores {
@@ -53,7 +62,9 @@ export function createSyncStores(database: Database): SyncStores {
     session: createSingleRow(database, 'session', sessionSchema),
     pullCursors: createTable(database, 'pullCursor', pullCursorSchema),
     storyRemovals: createTable(database, 'storyRemoval', storyRemovalSchema),
+    localDeletions: createTable(database, 'localDeletion', z.string()),
     remoteConfig: createSingleRow(database, 'remoteConfig', remoteConfigSchema),
+    hasPulled: createStore(() => false),
     connection: createStore<Connection>(() => ({ status: 'online', isReportedOffline: false })),
   };
 }

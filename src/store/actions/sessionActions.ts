@@ -21,7 +21,8 @@ export function startSession({ session }: Stores, account: Account, email: strin
 }
 
 /** Saves typed text and signs out. Every story and queued change stays on the device. */
-export function endSession({ session, editors }: Stores, { isExpired = false } = {}): void {
+export function endSession({ session, editors, hasPulled }: Stores, { isExpired = false } = {}): void {
   editors.flushEditors();
+  hasPulled.setState(false);
   session.updateRow({ account: null, isExpired });
 }

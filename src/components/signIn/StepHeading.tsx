@@ -1,0 +1,24 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText, type IconName, IconTile } from '../common';
+
+export interface StepHeadingProps {
+  icon: IconName;
+  title: string;
+  children: ReactNode;
+}
+
+export function StepHeading({ icon, title, children }: StepHeadingProps): ReactElement {
+  return (
+    <View className="gap-2 px-1 py-2">
+      <View className="flex-row pb-1">
+        <IconTile symbol={icon} />
+      </View>
+      <AppText role="heading" variant="display">
+        {title}
+      </AppText>
+      <AppText color="mutedForeground">{children}</AppText>
+    </View>
+  );
+}

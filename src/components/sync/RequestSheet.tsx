@@ -1,0 +1,52 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { classifyFailure, describeFailure } from '../../api/failures';
+import { useSheet } from '../../context/SheetContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useToast } from '../../hooks/useToast';
+import { Button, Notice } from '../common';
+import { type ConfirmSheetProps, Sheet } from '../sheets';
+
+export interface RequestSheetProps extends ConfirmSheetProps {
+  onConfirm(): Promise<void>;
+  successMessage: string;
+  children?: ReactNode;
+}
+
+/** A confirmation that stays open while `onConfirm` runs, and shows its failure. */
+export function RequestSheet(props: RequestSheetProps): ReactElement {
+  const { title, message, confirmLabel, isDestructive, onConfirm, successMessage, children } = props;
+  const { closeSheet } = useSheet();
+  const { showToast } = useToast();
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: onConfirm,
+    onSuccess: () => showToast(successMessage),
+  });
+  const errorMessage = error ? describeFailure(error) : undefined;
+  useAnnouncement(errorMessage);
+
+  function handleSettled(_result: unknown, requestError: Error | null): void {
+    // After a 401 the sheet would cover the Sign in screen.
+    if (!requestError || classifyFailure(requestError) === 'unauthorized') {
+      closeSheet();
+    }
+  }
+
+  return (
+    <Sheet title={title} message={message} isScrimDisabled={isPending}>
+      {children}
+      {errorMessage && <Notice tone="danger" icon="alert-circle-outline" message={errorMessage} />}
+      <View className="gap-2 pt-2">
+        <Button
+          variant={isDestructive ? 'danger' : 'primary'}
+          label={confirmLabel}
+          isLoading={isPending}
+          onPress={() => mutate(undefined, { onSettled: handleSettled })}
+        />
+        <Button variant="neutral" label="Cancel" isDisabled={isPending} onPress={closeSheet} />
+      </View>
+    </Sheet>
+  );
+}

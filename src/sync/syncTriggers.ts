@@ -1,0 +1,68 @@
+import type { Connectivity, Unsubscribe } from '../services/types';
+import type { Stores } from '../store/stores';
+import type { SyncEngine } from './syncEngine';
+import { hasQueuedChanges } from './syncQueue';
+
+const POLL_INTERVAL_MS = 15_000;
+const MAX_POLL_INTERVAL_MS = 120_000;
+const IDLE_PUSH_DELAY_MS = 2_000;
+const MAX_PUSH_DELAY_MS = 10_000;
+
+/** The interval doubles with each consecutive failure after the first. */
+export function getPollInterval(failureCount: number): number {
+  return Math.min(POLL_INTERVAL_MS * 2 ** Math.max(failureCount - 1, 0), MAX_POLL_INTERVAL_MS);
+}
+
+interface TriggerSources {
+  stores: Stores;
+  connectivity: Connectivity;
+  engine: SyncEngine;
+  uid: string;
+}
+
+/** Calls `startCycle` after a save, when a story is opened and on reconnect. */
+export function subscribeToSyncTriggers(
+  { stores, connectivity, engine, uid }: TriggerSources,
+  startCycle: () => void,
+): Unsubscribe {
+  let idleTimer: ReturnType<typeof setTimeout> | undefined;
+  let deadlineTimer: ReturnType<typeof setTimeout> | undefined;
+  let wasConnected: boolean | null | undefined;
+
+  function clearTimers(): void {
+    clearTimeout(idleTimer);
+    clearTimeout(deadlineTimer);
+    deadlineTimer = undefined;
+  }
+
+  function pushSavedChanges(): void {
+    clearTimers();
+    // After a failure the poll retries, so that typing does not defeat the backoff.
+    if (engine.failures.getState().failureCount === 0 && hasQueuedChanges(stores, uid)) {
+      startCycle();
+    }
+  }
+
+  function schedulePush(): void {
+    clearTimeout(idleTimer);
+    idleTimer = setTimeout(pushSavedChanges, IDLE_PUSH_DELAY_MS);
+    deadlineTimer ??= setTimeout(pushSavedChanges, MAX_PUSH_DELAY_MS);
+  }
+
+  const cleanups = [
+    clearTimers,
+    stores.library.store.subscribe(schedulePush),
+    stores.storyStates.store.subscribe((states, previousStates) => {
+      if (Object.entries(states).some(([id, { openedAt }]) => openedAt > (previousStates[id]?.openedAt ?? 0))) {
+        startCycle();
+      }
+    }),
+    connectivity.subscribe(isConnected => {
+      if (wasConnected !== undefined && isConnected !== wasConnected && isConnected !== false) {
+        startCycle();
+      }
+      wasConnected = isConnected;
+    }),
+  ];
+  return () => cleanups.forEach(cleanUp => cleanUp());
+}
