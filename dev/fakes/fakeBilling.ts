@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 
 import { PRODUCT_IDS, type ProductId } from '../../src/domain/products';
+import { isConsumable } from '../../src/domain/purchase';
 import type { Billing, StoreTransaction } from '../../src/services/billing';
 
 export const BILLING_OUTCOMES = [
@@ -15,7 +16,6 @@ export const BILLING_OUTCOMES = [
 export type BillingOutcome = (typeof BILLING_OUTCOMES)[number];
 
 const SLOW_DELAY_MS = 5_000;
-const CONSUMABLE_IDS: ProductId[] = ['story_slot', 'ai_pack_20', 'ai_pack_100'];
 const PRICES: Record<ProductId, string> = {
   finish_first: '£9.99',
   story_slot: '£12.99',
@@ -29,6 +29,8 @@ export interface FakeBilling extends Billing {
   setOutcome(outcome: BillingOutcome): void;
   /** Completes the purchases that ended as `pending`, as a parent's or a bank's approval does. */
   approvePendingPurchases(): void;
+  /** Replaces the plan's transaction with a new one, as the App Store does each month. */
+  renewPlan(): void;
 }
 
 export function createFakeBilling(): FakeBilling {
@@ -43,6 +45,10 @@ export function createFakeBilling(): FakeBilling {
     return transaction;
   }
 
+  function findOwnedTransaction(productId: ProductId): StoreTransaction | undefined {
+    return [...transactions.values()].find(owned => owned.productId === productId && !isConsumable(productId));
+  }
+
   async function contactStore(): Promise<void> {
     if (outcome === 'unavailable') {
       throw new Error('The fake store has outcome "unavailable"');
@@ -54,9 +60,7 @@ export function createFakeBilling(): FakeBilling {
 
   async function listTransactions(): Promise<StoreTransaction[]> {
     await contactStore();
-    return [...transactions.values()].filter(
-      ({ productId, isFinished }) => !isFinished || !CONSUMABLE_IDS.includes(productId),
-    );
+    return [...transactions.values()].filter(({ productId, isFinished }) => !isFinished || !isConsumable(productId));
   }
 
   return {
@@ -64,6 +68,13 @@ export function createFakeBilling(): FakeBilling {
       outcome = nextOutcome;
     },
     approvePendingPurchases: () => pendingProductIds.splice(0).forEach(addTransaction),
+    renewPlan() {
+      const currentPeriod = findOwnedTransaction('ai_monthly');
+      if (currentPeriod) {
+        transactions.delete(currentPeriod.receipt);
+        addTransaction('ai_monthly');
+      }
+    },
     async getProducts() {
       await contactStore();
       return PRODUCT_IDS.map(productId => ({ productId, displayPrice: PRICES[productId] }));
@@ -83,7 +94,7 @@ export function createFakeBilling(): FakeBilling {
         case 'slow':
         case 'success':
           await contactStore();
-          return { status: 'success', transaction: addTransaction(productId) };
+          return { status: 'success', transaction: findOwnedTransaction(productId) ?? addTransaction(productId) };
       }
     },
     restore: listTransactions,

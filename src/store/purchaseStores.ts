@@ -1,7 +1,28 @@
+import { z } from 'zod';
+
+import { type Purchase, purchaseSchema } from '../domain/purchase';
 import type { Database } from './persistence/database';
+import { createTable, type Table } from './persistence/table';
 
-export interface PurchaseStores {}
+const purchaseRequestSchema = z.object({
+  /** The story that the writer was unlocking. */
+  storyId: z.string().nullable(),
+  /** When the store reported that the payment awaits approval, in milliseconds since the epoch. */
+  pendingSince: z.number().nullable(),
+});
 
-export function createPurchaseStores(_database: Database): PurchaseStores {
-  return {};
+export type PurchaseRequest = z.infer<typeof purchaseRequestSchema>;
+
+export interface PurchaseStores {
+  /** Both the cache of what is owned and the queue of what the server has yet to learn. */
+  purchases: Table<Purchase>;
+  /** Purchases that were started and have no transaction yet, by product id. */
+  purchaseRequests: Table<PurchaseRequest>;
+}
+
+export function createPurchaseStores(database: Database): PurchaseStores {
+  return {
+    purchases: createTable(database, 'purchase', purchaseSchema),
+    purchaseRequests: createTable(database, 'purchaseRequest', purchaseRequestSchema),
+  };
 }

@@ -1,0 +1,60 @@
+import { View } from 'react-native';
+
+import { countCredits } from '../../ai/credits';
+import type { Account } from '../../domain/account';
+import { getWrittenAnswers } from '../../domain/answers';
+import type { StoryContent } from '../../domain/entities';
+import { formatCount } from '../../domain/format';
+import { findStoryContent } from '../../domain/storyContent';
+import { useAccount } from '../../hooks/useAccount';
+import { useLibrary } from '../../hooks/useLibrary';
+import type { PaywallParams } from '../../navigation/routes';
+import { BookCover, IconTile } from '../common';
+import type { SheetProps } from '../sheets';
+
+export type PaywallTab = 'stories' | 'ai';
+
+type PaywallHeader = Pick<SheetProps, 'title' | 'message' | 'leading'>;
+
+const COVER_WIDTH = 60;
+
+function buildAiHeader(account: Account | null): PaywallHeader {
+  const balance = account ? ` You have ${formatCount(countCredits(account), 'request')} left.` : '';
+  return {
+    title: 'A second pair of eyes',
+    message: `AI help suggests chapters, finds gaps and proofreads.${balance}`,
+    leading: (
+      <View>
+        <IconTile symbol="sparkles" />
+      </View>
+    ),
+  };
+}
+
+function buildStoriesHeader(content: StoryContent | undefined): PaywallHeader {
+  if (!content) {
+    return {
+      title: 'Another book in you?',
+      message: 'Pay once for a new story, with all its questions and chapters.',
+      leading: <BookCover kind="novel" width={COVER_WIDTH} title="Your Next Book" />,
+    };
+  }
+  const { story, answers, chapters } = content;
+  const answerCount = getWrittenAnswers(answers).length;
+  return {
+    title: 'Ready to write it?',
+    message:
+      answerCount > 0
+        ? `You have ${formatCount(answerCount, 'answer')} and ${formatCount(chapters.length, 'chapter')}. Pay once and turn them into your book.`
+        : 'Pay once to write every chapter of this book.',
+    leading: <BookCover kind={story.kind} width={COVER_WIDTH} title={story.title} />,
+  };
+}
+
+export function usePaywallHeader(params: PaywallParams, tab: PaywallTab): PaywallHeader {
+  const account = useAccount();
+  const content = useLibrary(library =>
+    params.cause === 'write' ? findStoryContent(library, params.storyId) : undefined,
+  );
+  return tab === 'ai' ? buildAiHeader(account) : buildStoriesHeader(content);
+}
