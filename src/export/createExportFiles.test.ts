@@ -42,6 +42,12 @@ it('exports a story in Trash to the backup only', async () => {
   expect(files.map(file => file.mimeType)).toEqual(['application/json']);
 });
 
+it('creates no Word or EPUB file for a story without chapters', async () => {
+  const story = { records: buildRecords(), isUnlocked: false };
+
+  expect(await createExportFiles({ stories: [story], formats: ['word', 'epub'] })).toEqual([]);
+});
+
 it('counts the files without creating them', () => {
   expect(countExportFiles({ stories, formats: EXPORT_FORMATS })).toBe(6);
 });

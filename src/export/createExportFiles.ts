@@ -80,7 +80,9 @@ function planFiles({ stories, formats }: ExportRequest, exportedAt: Date): FileP
         return stories.length === 0 ? [] : planBackupFile(stories, exportedAt);
       case 'word':
       case 'epub':
-        return activeStories.map(story => planBookFile(format, story, exportedAt));
+        return activeStories
+          .filter(({ records }) => getStoryContent(records).chapters.length > 0)
+          .map(story => planBookFile(format, story, exportedAt));
     }
   });
 }
@@ -89,7 +91,7 @@ export function countExportFiles(request: ExportRequest): number {
   return planFiles(request, new Date()).length;
 }
 
-/** Creates one Markdown and one JSON file for all of `stories`, and one Word and one EPUB file for each. */
+/** Creates one Markdown and one JSON file for all of `stories`, and one Word and one EPUB file for each with a chapter. */
 export async function createExportFiles(request: ExportRequest): Promise<ExportFile[]> {
   const plans = planFiles(request, new Date());
   const files: ExportFile[] = [];
