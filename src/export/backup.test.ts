@@ -1,10 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
 import fc from 'fast-check';
 
-import { buildAnswer, buildChapter, buildMoment, buildStory, TIMESTAMP } from '../../test/builders';
+import { arbitraryLibrary } from '../../test/arbitraries';
+import { buildAnswer, buildChapter, TIMESTAMP } from '../../test/builders';
 import { buildPickedFile, buildRecords } from '../../test/exportFiles';
-import { BOOK_KINDS } from '../domain/entities';
 import { createBackup } from './backup';
 import { readBackup } from './readBackup';
 
@@ -14,39 +12,8 @@ const exportBackup = (library, isUnlocked = false) =>
     new Date(TIMESTAMP),
   );
 
-const text = fc.string({
-  unit: fc.oneof(fc.string({ unit: 'binary' }), fc.constantFrom('\r\n', '\u0000', '\uFEFF', '\uD83C', '"', '\\', ' ')),
-});
-const optionalText = fc.option(text);
-const deletedAt = fc.constantFrom(null, TIMESTAMP);
-const order = fc.integer();
-
-const storyRecords = fc
-  .record({
-    story: fc.record({ title: text, authorName: optionalText, kind: fc.constantFrom(...BOOK_KINDS), deletedAt }),
-    answers: fc.array(
-      fc.record({ text, customPrompt: optionalText, subjectName: optionalText, deletedAt }).map(buildAnswer),
-    ),
-    moments: fc.array(fc.record({ title: text, order, deletedAt })),
-    chapters: fc.array(fc.record({ title: text, draft: text, done: fc.boolean(), order, deletedAt }).map(buildChapter)),
-    conflictingText: text,
-  })
-  .map(({ story, answers, moments, chapters, conflictingText }) => {
-    const references = { answerIds: answers.map(answer => answer.id), chapterId: chapters[0]?.id };
-    const records = buildRecords({
-      story: buildStory({ ...story, id: randomUUID() }),
-      answers,
-      moments: moments.map(moment => buildMoment({ ...moment, ...references })),
-      chapters,
-    });
-    if (chapters.length > 0) {
-      records.chapters[0].conflictingDraft = { text: conflictingText, updatedAt: TIMESTAMP };
-    }
-    return records;
-  });
-
 it('reads back the same library for arbitrary Unicode text', async () => {
-  const property = fc.asyncProperty(fc.array(storyRecords, { maxLength: 3 }), async library => {
+  const property = fc.asyncProperty(arbitraryLibrary, async library => {
     expect(await readBackup(buildPickedFile(exportBackup(library)))).toEqual(library);
   });
 
