@@ -80,6 +80,12 @@ it('shows a short text whole, on one line', () => {
   expect(excerpt).toEqual({ before: 'We left. ', match: 'Nobody', after: ' waved.' });
 });
 
+it('drops the punctuation of a word that the excerpt cuts off', () => {
+  const [{ excerpt }] = searchDraft('Tom went back. I followed with the kettle and my mother.', 'mother');
+
+  expect(excerpt.before).toBe('…I followed with the kettle and my ');
+});
+
 it('cuts a long text between words', () => {
   const [{ excerpt }] = searchDraft(generateWords(100), 'word50');
 

@@ -41,6 +41,7 @@ const DEFAULT_MAX_RESULTS_PER_STORY = 50;
 // The context before a match is short, so that the match is on the excerpt's first lines on a narrow screen.
 const CONTEXT_LENGTH_BEFORE = 36;
 const CONTEXT_LENGTH_AFTER = 90;
+const LEADING_PUNCTUATION_PATTERN = /^[\s.,;:!?…]*/;
 
 function createTitleField(entityType: EntityType, { id, title }: { id: string; title: string }): SearchField {
   return { entityType, entityId: id, entityTitle: title, field: 'title', text: title };
@@ -79,7 +80,9 @@ function createExcerpt(text: string, { start, end }: TextRange): SearchExcerpt {
   const before = getSuffix(text.slice(0, start), CONTEXT_LENGTH_BEFORE);
   const after = getPrefix(text.slice(end), CONTEXT_LENGTH_AFTER);
   return {
-    before: (before.length < start ? ELLIPSIS : '') + collapseWhiteSpace(before).trimStart(),
+    before: collapseWhiteSpace(
+      before.length < start ? before.replace(LEADING_PUNCTUATION_PATTERN, ELLIPSIS) : before.trimStart(),
+    ),
     match: collapseWhiteSpace(text.slice(start, end)),
     after: collapseWhiteSpace(after).trimEnd() + (end + after.length < text.length ? ELLIPSIS : ''),
   };
