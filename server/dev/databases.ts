@@ -6,14 +6,6 @@ import { runWithClient } from '../src/db/runWithClient';
 
 export const DEV_DATABASE_URL = process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432/quillstep';
 
-function getDatabaseName(databaseUrl: string): string {
-  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
-}
-
-function quoteDatabaseName(databaseUrl: string): string {
-  return pg.escapeIdentifier(getDatabaseName(databaseUrl));
-}
-
 function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
   const url = new URL(databaseUrl);
   url.pathname = databaseName;
@@ -26,24 +18,37 @@ async function runMaintenanceQuery(databaseUrl: string, statement: string, value
 }
 
 export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+  const databaseName = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
   const { rowCount } = await runMaintenanceQuery(databaseUrl, 'select from pg_database where datname = $1', [
-    getDatabaseName(databaseUrl),
+    databaseName,
   ]);
   if (rowCount === 0) {
     await runMaintenanceQuery(
       databaseUrl,
-      `create database ${quoteDatabaseName(databaseUrl)} template template0 encoding 'UTF8'`,
+      `create database ${pg.escapeIdentifier(databaseName)} template template0 encoding 'UTF8'`,
     );
   }
 }
 
+/** Returns a name prefix for the temporary databases of one test or benchmark run. */
+export function generateDatabasePrefix(): string {
+  return `quillstep_temporary_${randomBytes(6).toString('hex')}_`;
+}
+
 /** Creates an empty database beside the development one, and returns its URL. */
-export async function createTemporaryDatabase(): Promise<string> {
-  const databaseUrl = replaceDatabaseName(DEV_DATABASE_URL, `quillstep_temporary_${randomBytes(6).toString('hex')}`);
+export async function createTemporaryDatabase(prefix: string): Promise<string> {
+  const databaseUrl = replaceDatabaseName(DEV_DATABASE_URL, prefix + randomBytes(6).toString('hex'));
   await createDatabaseIfMissing(databaseUrl);
   return databaseUrl;
 }
 
-export async function dropDatabase(databaseUrl: string): Promise<void> {
-  await runMaintenanceQuery(databaseUrl, `drop database ${quoteDatabaseName(databaseUrl)} with (force)`);
+export async function dropTemporaryDatabases(prefix: string): Promise<void> {
+  const { rows } = await runMaintenanceQuery(
+    DEV_DATABASE_URL,
+    'select datname from pg_database where starts_with(datname, $1)',
+    [prefix],
+  );
+  for (const { datname } of rows) {
+    await runMaintenanceQuery(DEV_DATABASE_URL, `drop database ${pg.escapeIdentifier(datname)} with (force)`);
+  }
 }

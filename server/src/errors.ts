@@ -36,7 +36,7 @@ const STATUS_BY_ERROR_CODE = {
   store_unavailable: 503,
 } as const;
 
-export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
+type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
 
 export const errorResponseSchema = z
   .object({

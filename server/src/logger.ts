@@ -6,7 +6,7 @@ const LOGGED_ERROR_PROPERTIES = ['code', 'constraint', 'status', 'responseCode']
  * Describes an error by an allowlist. `message` is left out because database errors quote bound
  * parameters, JSON errors quote the body, and SMTP errors quote the address.
  */
-export function serializeError(error: unknown): Record<string, unknown> {
+function serializeError(error: unknown): Record<string, unknown> {
   if (!(error instanceof Error)) {
     return { type: typeof error };
   }

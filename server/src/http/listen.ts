@@ -7,7 +7,7 @@ const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const SHUTDOWN_TIMEOUT_MS = 30_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 
-export interface HttpListener {
+interface HttpListener {
   port: number;
   /** Stops accepting connections, and resolves when the requests in progress have been answered. */
   close(): Promise<void>;

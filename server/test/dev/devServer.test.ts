@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, it, onTestFinished } from 'vitest';
 
-import { dropDatabase } from '../../dev/databases';
 import { startListener } from '../../src/http/listen';
 import { postCodeRequest, postSession } from '../support/auth';
 import { databaseUrl } from '../support/database';
@@ -16,7 +15,6 @@ function startDevServer(environment = {}) {
 it('creates and migrates a missing database', async () => {
   const missingDatabaseUrl = new URL(databaseUrl);
   missingDatabaseUrl.pathname += '_dev';
-  onTestFinished(() => dropDatabase(missingDatabaseUrl.href));
 
   const server = await startDevServer({ DATABASE_URL: missingDatabaseUrl.href });
 

@@ -1,6 +1,6 @@
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, inject, it } from 'vitest';
 
-import { createTemporaryDatabase, dropDatabase } from '../../dev/databases';
+import { createTemporaryDatabase } from '../../dev/databases';
 import { parseConfig, serverConfigSchema } from '../../src/config';
 import { assertDatabaseMigrated, migrateDatabase } from '../../src/db/migrate';
 import { serverState } from '../../src/serverState/tables';
@@ -8,10 +8,8 @@ import { postCodeRequest, postSession } from '../support/auth';
 import { database } from '../support/database';
 import { spawnEntryPoint, spawnInstance, startInstance } from '../support/processes';
 
-async function createEmptyDatabase() {
-  const databaseUrl = await createTemporaryDatabase();
-  onTestFinished(() => dropDatabase(databaseUrl));
-  return databaseUrl;
+function createEmptyDatabase() {
+  return createTemporaryDatabase(inject('databasePrefix'));
 }
 
 it.each(['DATABASE_URL', 'EMAIL_HASH_KEY', 'SMTP_URL', 'MAIL_FROM'])('has no default for %s', name => {
