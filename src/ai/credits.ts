@@ -9,6 +9,10 @@ export function countCredits({ planCredits, freeCredits, packCredits }: Credits)
   return planCredits + freeCredits + packCredits;
 }
 
+export function hasCredits(account: Credits | null): boolean {
+  return account !== null && countCredits(account) > 0;
+}
+
 /** Names the sources in the order they are spent, for example "96 in your plan until 9 Feb · 2 free · 20 extra". */
 export function describeCredits({ planCredits, planRenewsAt, freeCredits, packCredits }: Credits): string {
   const sources = [

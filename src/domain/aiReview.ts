@@ -14,7 +14,7 @@ const suggestionShape = {
   /** Unique within its review. */
   id: z.int(),
   /** Only a correction is `accepted` before it is `applied`; accepting any other suggestion applies it. */
-  status: z.enum(['pending', 'accepted', 'rejected', 'applied']),
+  status: z.enum(['pending', 'accepted', 'rejected', 'applied']).default('pending'),
 };
 
 const correctionSchema = z.object({
@@ -27,12 +27,20 @@ const correctionSchema = z.object({
   reason: z.string(),
 });
 
-const suggestedMomentSchema = z.object({ title: z.string(), answerIds: z.array(z.string()) });
+/** False once the writer has unticked the chapter or moment. */
+const isIncludedSchema = z.boolean().default(true);
+
+const suggestedMomentSchema = z.object({
+  title: z.string(),
+  answerIds: z.array(z.string()),
+  isIncluded: isIncludedSchema,
+});
 
 const chapterSuggestionSchema = z.object({
   ...suggestionShape,
   kind: z.literal('chapter'),
   title: z.string(),
+  isIncluded: isIncludedSchema,
   moments: z.array(suggestedMomentSchema),
 });
 
@@ -42,8 +50,8 @@ const questionSuggestionSchema = z.object({
   question: z.string(),
   /** The gap that the question would fill. */
   description: z.string().optional(),
-  /** Absent when the question concerns the whole story. */
-  chapterId: z.string().optional(),
+  /** Null when the question concerns the whole story. */
+  chapterId: z.string().nullable(),
   /** The blank answer that accepting the question created. */
   answerId: z.string().optional(),
 });
@@ -68,7 +76,7 @@ export type Suggestion = AiReview['suggestions'][number];
 export type SuggestionStatus = Suggestion['status'];
 export type Correction = z.infer<typeof correctionSchema>;
 export type ChapterSuggestion = z.infer<typeof chapterSuggestionSchema>;
-export type SuggestedMoment = z.infer<typeof suggestedMomentSchema>;
+type SuggestedMoment = z.infer<typeof suggestedMomentSchema>;
 export type QuestionSuggestion = z.infer<typeof questionSuggestionSchema>;
 
 /** Returns the id of the target's chapter, or of its story when it has none. */
@@ -80,12 +88,8 @@ export function getTargetKey(target: AiTarget): string {
   return `${target.type}/${getTargetEntityId(target)}`;
 }
 
-export function isUnresolved({ status }: Suggestion): boolean {
-  return status === 'pending' || status === 'accepted';
-}
-
 export function countUnresolved(review: AiReview | undefined): number {
-  return review?.suggestions.filter(isUnresolved).length ?? 0;
+  return review?.suggestions.filter(({ status }) => status === 'pending' || status === 'accepted').length ?? 0;
 }
 
 /** Drops the answers that were deleted or emptied since the request, and then the moments with no answer. */
@@ -96,33 +100,31 @@ export function listAvailableMoments({ moments }: ChapterSuggestion, { answers }
     .filter(moment => moment.answerIds.length > 0);
 }
 
+export function listIncludedMoments(suggestion: ChapterSuggestion, content: StoryContent): SuggestedMoment[] {
+  return listAvailableMoments(suggestion, content).filter(moment => moment.isIncluded);
+}
+
+function replaceSuggestionIds(suggestion: Suggestion, mapId: (id: string) => string): Suggestion {
+  if (suggestion.kind === 'chapter') {
+    const moments = suggestion.moments.map(moment => ({ ...moment, answerIds: moment.answerIds.map(mapId) }));
+    return { ...suggestion, moments };
+  }
+  if (suggestion.kind === 'question') {
+    const { chapterId, answerId } = suggestion;
+    return { ...suggestion, chapterId: chapterId && mapId(chapterId), answerId: answerId && mapId(answerId) };
+  }
+  return suggestion;
+}
+
 /** Replaces each entity id in `review` that is a key of `newIds`. */
 export function replaceReviewIds(review: AiReview, newIds: Map<string, string>): AiReview {
   const mapId = (id: string): string => newIds.get(id) ?? id;
 
-  function mapSuggestion(suggestion: Suggestion): Suggestion {
-    if (suggestion.kind === 'chapter') {
-      const moments = suggestion.moments.map(moment => ({ ...moment, answerIds: moment.answerIds.map(mapId) }));
-      return { ...suggestion, moments };
-    }
-    if (suggestion.kind === 'question') {
-      const { chapterId, answerId } = suggestion;
-      return { ...suggestion, chapterId: chapterId && mapId(chapterId), answerId: answerId && mapId(answerId) };
-    }
-    return suggestion;
-  }
-
+  const { type, storyId, chapterId } = review.target;
+  const target = { type, storyId: mapId(storyId), chapterId: chapterId && mapId(chapterId) };
   return {
     ...review,
-    target: replaceTargetIds(review.target, newIds),
-    suggestions: review.suggestions.map(mapSuggestion),
-  };
-}
-
-export function replaceTargetIds({ type, storyId, chapterId }: AiTarget, newIds: Map<string, string>): AiTarget {
-  return {
-    type,
-    storyId: newIds.get(storyId) ?? storyId,
-    chapterId: chapterId && (newIds.get(chapterId) ?? chapterId),
+    target,
+    suggestions: review.suggestions.map(suggestion => replaceSuggestionIds(suggestion, mapId)),
   };
 }

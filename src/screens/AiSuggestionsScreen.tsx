@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { Screen, ScreenHeader } from '../components/common';
+import { ChaptersReview } from '../components/ai/ChaptersReview';
+import { QuestionsReview } from '../components/ai/QuestionsReview';
+import { ReviewFrame } from '../components/ai/ReviewFrame';
+import type { RootScreenProps } from '../navigation/routes';
 
-export function AiSuggestionsScreen(): ReactElement {
-  return (
-    <Screen>
-      <ScreenHeader title="AiSuggestions" />
-    </Screen>
-  );
+export function AiSuggestionsScreen({ route: { params } }: RootScreenProps<'AiSuggestions'>): ReactElement {
+  return <ReviewFrame target={params} body={params.type === 'suggestStructure' ? ChaptersReview : QuestionsReview} />;
 }

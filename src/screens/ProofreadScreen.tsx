@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Screen, ScreenHeader } from '../components/common';
+import { CorrectionsReview } from '../components/ai/CorrectionsReview';
+import { ReviewFrame } from '../components/ai/ReviewFrame';
+import type { RootScreenProps } from '../navigation/routes';
 
-export function ProofreadScreen(): ReactElement {
-  return (
-    <Screen>
-      <ScreenHeader title="Proofread" />
-    </Screen>
-  );
+export function ProofreadScreen({ route }: RootScreenProps<'Proofread'>): ReactElement {
+  return <ReviewFrame target={{ type: 'proofread', ...route.params }} body={CorrectionsReview} />;
 }

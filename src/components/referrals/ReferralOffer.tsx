@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { REFERRAL_CREDITS } from '../../domain/referralCode';
-import { AppText, Button, IconTile, ScreenBody, ScreenFooter, TextField } from '../common';
+import { Button, ScreenBody, ScreenFooter, TextField } from '../common';
+import { StepHeading } from '../signIn/StepHeading';
 import { useReferralForm } from './useReferralForm';
 
 export interface ReferralOfferProps {
@@ -16,15 +16,9 @@ export function ReferralOffer({ onDone }: ReferralOfferProps): ReactElement {
   return (
     <>
       <ScreenBody>
-        <View className="items-start gap-3 px-1 py-2">
-          <IconTile symbol="gift-outline" />
-          <AppText role="heading" variant="display">
-            Did a friend invite you?
-          </AppText>
-          <AppText color="mutedForeground">
-            {`Enter their code and you each get ${REFERRAL_CREDITS} more AI requests. You can also do this later, in Account.`}
-          </AppText>
-        </View>
+        <StepHeading icon="gift-outline" title="Did a friend invite you?">
+          {`Enter their code and you each get ${REFERRAL_CREDITS} more AI requests. You can also do this later, in Account.`}
+        </StepHeading>
         <TextField {...fieldProps} />
       </ScreenBody>
       <ScreenFooter>
