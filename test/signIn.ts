@@ -8,9 +8,10 @@ import { type Account, accountSchema } from '../src/domain/account';
 import type { StoryContent } from '../src/domain/entities';
 import { startSession } from '../src/store/actions/sessionActions';
 import { advanceTime, launchSeededApp, pressButton, typeText } from './renderApp';
+import { EMAIL } from './sync/syncDevice';
 import { createTestDevice, type SeedOptions, type TestDevice } from './testDevice';
 
-export const EMAIL = 'writer@example.com';
+export { EMAIL };
 
 export interface SignedInOptions extends SeedOptions {
   email?: string;

@@ -1,5 +1,6 @@
 import type { ApiSchemas } from '../api/types';
 import { type EntityRecord, recordSchemas } from '../domain/records';
+import { removeAiReviews } from '../store/actions/aiActions';
 import { createId } from '../store/actions/entityActions';
 import { removeStoryFromDevice } from '../store/actions/storyActions';
 import { setStoryOwner } from '../store/actions/syncActions';
@@ -44,11 +45,12 @@ function applyRemoval({ stores, uid }: CycleContext, storyId: string, reason: Ap
   stores.storyRemovals.setRow(storyId, { ownerUid: uid, reason, isPending: false });
 }
 
-function updateHistory({ history }: Stores, { record: { entity }, displacedTexts }: MergeResult): void {
+function updateHistory(stores: Stores, { record: { entity }, displacedTexts }: MergeResult): void {
   if (isPurged(entity)) {
-    history.removeVersions(entity.id);
+    stores.history.removeVersions(entity.id);
+    removeAiReviews(stores, entity.id);
   } else {
-    displacedTexts.forEach(({ text, reason }) => history.addVersion(entity.id, text, reason));
+    displacedTexts.forEach(({ text, reason }) => stores.history.addVersion(entity.id, text, reason));
   }
 }
 

@@ -58,13 +58,14 @@ function mergeFields<T extends Entity>(sides: Sides<T>): T {
  */
 function resolvePurge<T extends Answer | Chapter>(
   { base, local, remote }: Sides<T>,
+  merged: T,
   textField: keyof T,
 ): T | undefined {
   if (Boolean(local.purgedAt) === Boolean(remote.purgedAt)) {
     return undefined;
   }
   const [purged, unpurged]: [T, T] = local.purgedAt ? [local, remote] : [remote, local];
-  const isRestored = Boolean(base?.deletedAt) && !unpurged.deletedAt;
+  const isRestored = merged.deletedAt === null;
   const isEdited = !base || unpurged[textField] !== base[textField];
   return isRestored || isEdited ? unpurged : purged;
 }
@@ -72,7 +73,7 @@ function resolvePurge<T extends Answer | Chapter>(
 function mergeAnswers(sides: Sides<Answer>): MergedContent {
   const { remote } = sides;
   const entity = mergeFields(sides);
-  const keptSide = resolvePurge(sides, 'text');
+  const keptSide = resolvePurge(sides, entity, 'text');
   if (keptSide) {
     return { entity: { ...entity, text: keptSide.text, purgedAt: keptSide.purgedAt } };
   }
@@ -85,9 +86,10 @@ function mergeAnswers(sides: Sides<Answer>): MergedContent {
 function mergeChapters(sides: Sides<Chapter>, previousConflict: ConflictingDraft | undefined): MergedContent {
   const { local, remote } = sides;
   const changedSide = findChangedSide(sides, 'draft');
-  const keptSide = resolvePurge(sides, 'draft');
+  const fields = mergeFields(sides);
+  const keptSide = resolvePurge(sides, fields, 'draft');
   const { draft, wordCount, purgedAt } = keptSide ?? (changedSide === 'remote' ? remote : local);
-  const entity = { ...mergeFields(sides), draft, wordCount, purgedAt };
+  const entity = { ...fields, draft, wordCount, purgedAt };
   if (changedSide === 'both' && !keptSide) {
     return { entity, conflictingDraft: { text: remote.draft, updatedAt: remote.updatedAt } };
   }
