@@ -10,7 +10,9 @@ import type { CycleContext } from './types';
 
 const MAX_BYTES_PER_CODE_UNIT = 3;
 const ENVELOPE_BYTES = 1_000;
-const MAX_BATCH_LENGTH = (MAX_SYNC_REQUEST_BYTES - ENVELOPE_BYTES) / MAX_BYTES_PER_CODE_UNIT;
+const MAX_CHANGE_LENGTH = (MAX_SYNC_REQUEST_BYTES - ENVELOPE_BYTES) / MAX_BYTES_PER_CODE_UNIT;
+// Far below the server's limit, so that a batch uploads within the timeout on a slow connection.
+const MAX_BATCH_LENGTH = 300_000;
 
 function convertToChange(record: EntityRecord): ApiSchemas['SyncChange'] {
   const { entityType, entity, version } = record;
@@ -18,17 +20,13 @@ function convertToChange(record: EntityRecord): ApiSchemas['SyncChange'] {
   return change as ApiSchemas['SyncChange'];
 }
 
-function measureChange(record: EntityRecord): number {
-  return JSON.stringify(convertToChange(record)).length;
-}
-
-/** Returns the longest prefix of `records` that fits in one request. */
+/** Returns the prefix of `records` for one request, which is empty if the first cannot fit in any. */
 function selectBatch(records: EntityRecord[]): EntityRecord[] {
   const batch: EntityRecord[] = [];
   let batchLength = 0;
   for (const record of records.slice(0, MAX_SYNC_REQUEST_CHANGES)) {
-    batchLength += measureChange(record);
-    if (batchLength > MAX_BATCH_LENGTH) {
+    batchLength += JSON.stringify(convertToChange(record)).length;
+    if (batchLength > (batch.length === 0 ? MAX_CHANGE_LENGTH : MAX_BATCH_LENGTH)) {
       break;
     }
     batch.push(record);

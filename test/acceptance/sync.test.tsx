@@ -2,7 +2,6 @@ import { act, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 
 import { createHttpClient } from '../../src/api/httpClient';
-import { BUNDLED_QUESTIONS } from '../../src/questions/bank';
 import { createStory } from '../../src/store/actions/storyActions';
 import { writeText } from '../../src/store/actions/textActions';
 import {
@@ -201,7 +200,7 @@ it('saves the editor’s text and asks for sign-in after a 401', async () => {
 
 it('asks a reworded question from the cached config while offline', async () => {
   const device = createTestDevice();
-  device.api.state.remoteConfig.updatedQuestions.push({ id: BUNDLED_QUESTIONS[0].id, text: 'What woke you?' });
+  device.api.state.remoteConfig.updatedQuestions.push({ id: 'memoir.home.01', text: 'What woke you?' });
   await launchSeededApp({ stories: [content] }, device);
   const offlineDevice = device.cloneStoredState();
   screen.unmount();

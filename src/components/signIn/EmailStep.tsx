@@ -5,7 +5,7 @@ import { useController, useForm } from 'react-hook-form';
 
 import { authAPI } from '../../api/authAPI';
 import { useApiClient } from '../../hooks/useApiClient';
-import { Button, Caption, LegalLinks, ScreenBody, ScreenFooter, TextField } from '../common';
+import { Button, Caption, LegalLinks, ScreenBody, TextField } from '../common';
 import { describeSignInFailure, emailFormSchema } from './signInInput';
 import { StepHeading } from './StepHeading';
 
@@ -36,35 +36,33 @@ export function EmailStep({ initialEmail, isSessionExpired, onCodeSent }: EmailS
   });
 
   return (
-    <>
-      <ScreenBody>
-        <StepHeading icon="person-outline" title={isSessionExpired ? 'Please sign in again' : 'What’s your email?'}>
-          {isSessionExpired
-            ? 'You’ve been signed out. Your writing is saved on this device, and will sync once you’re back in.'
-            : 'We’ll send you a code, so there’s no password to remember. If you’re new, this makes your free account.'}
-        </StepHeading>
-        <TextField
-          ref={field.ref}
-          label="Email address"
-          placeholder="name@example.com"
-          defaultValue={initialEmail}
-          // An expired session can open this screen mid-sentence, and the next keystrokes must not edit the address.
-          autoFocus={!isSessionExpired}
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="send"
-          error={fieldState.error?.message}
-          onChangeText={field.onChange}
-          onSubmitEditing={() => submitForm()}
-        />
-        <Caption className="px-1">We use your address only to send the code. You choose which stories to sync.</Caption>
-        <LegalLinks />
-      </ScreenBody>
-      <ScreenFooter>
-        <Button label="Email me a code" isLoading={codeRequest.isPending} onPress={submitForm} />
-      </ScreenFooter>
-    </>
+    <ScreenBody>
+      <StepHeading icon="person-outline" title={isSessionExpired ? 'Please sign in again' : 'What’s your email?'}>
+        {isSessionExpired
+          ? 'You’ve been signed out. Your writing is saved on this device, and will sync once you’re back in.'
+          : 'We’ll send you a code, so there’s no password to remember. If you’re new, this makes your free account.'}
+      </StepHeading>
+      <TextField
+        ref={field.ref}
+        label="Email address"
+        placeholder="name@example.com"
+        defaultValue={initialEmail}
+        // An expired session can open this screen mid-sentence, and the next keystrokes must not edit the address.
+        autoFocus={!isSessionExpired}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="send"
+        error={fieldState.error?.message}
+        onChangeText={field.onChange}
+        onSubmitEditing={() => submitForm()}
+      />
+      <Button className="mt-2" label="Email me a code" isLoading={codeRequest.isPending} onPress={submitForm} />
+      <Caption className="px-1 pt-2 text-center">
+        We use your address only to send the code. You choose which stories to sync.
+      </Caption>
+      <LegalLinks />
+    </ScreenBody>
   );
 }

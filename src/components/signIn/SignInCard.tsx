@@ -12,8 +12,8 @@ export function SignInCard(): ReactElement {
   return (
     <Card>
       <View className="flex-row flex-wrap items-start gap-3">
-        <IconTile symbol={hasAccountStory ? 'cloud-offline-outline' : 'cloud-done-outline'} />
-        <View className="min-w-[9rem] flex-1 gap-1">
+        <IconTile symbol={hasAccountStory ? 'pause-circle-outline' : 'cloud-done-outline'} />
+        <View className="shrink grow basis-[9rem] gap-1">
           <AppText role="heading" variant="heading">
             {hasAccountStory ? 'Sync is paused' : 'Keep your stories safe'}
           </AppText>

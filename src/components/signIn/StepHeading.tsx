@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { AppText, type IconName, IconTile } from '../common';
 
 export interface StepHeadingProps {
@@ -10,11 +11,14 @@ export interface StepHeadingProps {
 }
 
 export function StepHeading({ icon, title, children }: StepHeadingProps): ReactElement {
+  const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <View className="gap-2 px-1 py-2">
-      <View className="flex-row pb-1">
-        <IconTile symbol={icon} />
-      </View>
+      {!isKeyboardVisible && (
+        <View className="flex-row pb-1">
+          <IconTile symbol={icon} />
+        </View>
+      )}
       <AppText role="heading" variant="display">
         {title}
       </AppText>

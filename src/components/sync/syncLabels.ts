@@ -43,9 +43,9 @@ interface SyncStateLabel {
 export function describeSyncState(state: StorySyncState): SyncStateLabel {
   switch (state) {
     case 'deviceOnly':
-      return { text: 'On this device only', icon: 'phone-portrait-outline', color: 'mutedForeground' };
+      return { text: 'On this device only', icon: 'cloud-offline-outline', color: 'mutedForeground' };
     case 'signedOut':
-      return { text: 'Sync paused while signed out', icon: 'cloud-offline-outline', color: 'mutedForeground' };
+      return { text: 'Sync paused while signed out', icon: 'pause-circle-outline', color: 'mutedForeground' };
     case 'pending':
       return { text: 'Changes waiting to sync', icon: 'cloud-upload-outline', color: 'mutedForeground' };
     case 'synced':
