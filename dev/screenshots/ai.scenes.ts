@@ -53,7 +53,7 @@ test('suggestions', async ({ page }) => {
   await tapButton(page, 'Find gaps');
   await tapButton(page, 'Keep working');
   await captureScreen(page, 'ai-running');
-  await tapButton(page, 'Review 5 questions');
+  await tapButton(page, 'Review 5 gaps');
   await page
     .getByRole('button', { name: /^Accept:/ })
     .first()

@@ -1,7 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { seedPurchase } from '../../dev/seedPurchases';
 import { seedStory } from '../../dev/seedStory';
 import { buildAiStory, launchAiApp, listAiRequests, startFindGaps, startProofread } from '../aiSteps';
+import { STORY_ID } from '../builders';
 import { advanceTime, launchSeededApp, openStory, pressButton, pressControl, selectTab } from '../renderApp';
 import { completeSignIn, getServerAccount, launchSignedInApp } from '../signIn';
 
@@ -102,14 +104,20 @@ describe('consent', () => {
     await pressButton('Save to my account and continue');
     await advanceTime(3_000);
 
-    expect(screen.getByText('2 suggested questions')).toBeOnTheScreen();
+    expect(screen.getByText('2 possible gaps')).toBeOnTheScreen();
     expect(device.sendRequest).toHaveBeenCalledWith(
       expect.objectContaining({ url: '/sync', data: expect.stringContaining('The goods train') }),
     );
   });
 
-  it('keeps the chapter open when saving to the account gives it a new id', async () => {
-    await launchSignedInApp({ prepareStores: stores => seedStory(stores, buildAiStory('teh gate'), 'another-uid') });
+  it('keeps the chapter open and unlocked when saving to the account gives it a new id', async () => {
+    await launchSignedInApp({
+      isLocked: true,
+      prepareStores(stores) {
+        seedStory(stores, buildAiStory('teh gate'), 'another-uid');
+        seedPurchase(stores, 'finish_first', STORY_ID);
+      },
+    });
     await startProofread();
 
     await pressButton('Save to my account and continue');
@@ -147,6 +155,16 @@ describe('an AI error', () => {
   });
 });
 
+it('replaces the progress sheet with Sign in when the session has expired', async () => {
+  const device = await launchAiApp();
+  await openStory('Alder Lane', 'Gaps');
+  device.api.state.sessionsByToken.clear();
+
+  await pressButton('Find gaps');
+
+  expect(screen.getByLabelText('Email address')).toBeOnTheScreen();
+});
+
 describe('a request whose progress sheet was left', () => {
   beforeEach(async () => {
     const device = await launchAiApp();
@@ -162,7 +180,7 @@ describe('a request whose progress sheet was left', () => {
   it('waits on its button instead of opening', async () => {
     await advanceTime(8_000);
 
-    expect(screen.getByRole('button', { name: 'Review 2 questions' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Review 2 gaps' })).toBeOnTheScreen();
   });
 
   it('opens from its toast after the story was closed', async () => {
@@ -172,7 +190,7 @@ describe('a request whose progress sheet was left', () => {
 
     await pressButton('Review');
 
-    expect(screen.getByText('2 suggested questions')).toBeOnTheScreen();
+    expect(screen.getByText('2 possible gaps')).toBeOnTheScreen();
   });
 });
 
@@ -193,9 +211,9 @@ describe('offline', () => {
     await pressButton('Finish later');
     await act(async () => device.services.connectivity.setConnected(false));
 
-    await pressButton('Review 2 questions');
+    await pressButton('Review 2 gaps');
 
-    expect(screen.getByText('2 suggested questions')).toBeOnTheScreen();
+    expect(screen.getByText('2 possible gaps')).toBeOnTheScreen();
   });
 });
 

@@ -97,7 +97,7 @@ describe('Find gaps', () => {
     );
     await openStory('Alder Lane', 'Gaps');
 
-    await pressButton('Review 1 question');
+    await pressButton('Review 1 gap');
 
     expect(screen.getByText(/reads up to 30,000 words/)).toBeOnTheScreen();
   });

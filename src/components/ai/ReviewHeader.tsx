@@ -20,7 +20,7 @@ export function ReviewHeader({ review }: ReviewHeaderProps): ReactElement {
       <WrappingRow className="justify-between pl-1">
         <View className="max-w-full">
           <AppText role="heading" variant="heading">
-            {formatCount(review.suggestions.length, `suggested ${ACTION_LABELS[review.target.type].noun}`)}
+            {formatCount(review.suggestions.length, ACTION_LABELS[review.target.type].headingNoun)}
           </AppText>
           <Caption>You decide on each one.</Caption>
         </View>

@@ -68,7 +68,7 @@ export function useAiRequest(onInsufficientCredits: (target: AiTarget) => void):
       closeSheet();
       openReview(target);
     } else {
-      const message = `AI help suggests ${formatCount(suggestions.length, ACTION_LABELS[target.type].noun)}`;
+      const message = `${formatCount(suggestions.length, ACTION_LABELS[target.type].noun)} ready to review`;
       showToast(message, { label: 'Review', onPress: () => openReview(target) });
     }
   }
