@@ -29,14 +29,20 @@ function BalanceCard({ account }: BalanceCardProps): ReactElement {
   return (
     <Card>
       <WrappingRow>
-        <View className="flex-1 basis-[12rem] flex-row items-center gap-3">
+        <View className="shrink grow-[100] basis-[12rem] flex-row items-center gap-3">
           <IconTile symbol="sparkles" />
           <View className="flex-1">
             <AppText variant="heading">{formatCount(countCredits(account), 'AI request')}</AppText>
             <Caption>{describeCredits(account)}</Caption>
           </View>
         </View>
-        <Button variant="tonal" size="small" label="Get more" onPress={() => navigate('Paywall', { cause: 'ai' })} />
+        <Button
+          variant="tonal"
+          size="small"
+          label="Get more"
+          className="grow"
+          onPress={() => navigate('Paywall', { cause: 'ai' })}
+        />
       </WrappingRow>
     </Card>
   );
