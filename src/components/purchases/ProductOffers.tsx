@@ -27,7 +27,7 @@ export function ProductOffers({ productIds, storyId }: ProductOffersProps): Reac
   }
   if (isFetching) {
     return (
-      <View className="min-h-72 items-center justify-center gap-3">
+      <View className="min-h-[288px] items-center justify-center gap-3">
         <ActivityIndicator aria-hidden color={primary} />
         <Caption>Fetching prices…</Caption>
       </View>

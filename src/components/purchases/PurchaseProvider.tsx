@@ -9,7 +9,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useAppStateChange } from '../../hooks/useAppStateChange';
 import { useConnectionStatus } from '../../hooks/useConnectionStatus';
 import { refreshTransactions } from '../../purchases/storeTransactions';
-import { cacheAccountPurchases } from '../../store/actions/purchaseActions';
+import { cacheAccountPurchases, saveRestoredAssignments } from '../../store/actions/purchaseActions';
 import { useSendPurchases } from './useSendPurchases';
 
 const RETRY_INTERVAL_MS = 60_000;
@@ -48,6 +48,20 @@ function usePurchaseQueue(): void {
   }, [hasUnsentPurchases, isOnline, startSending]);
 }
 
+/** Waits for a complete pull, because until then an absent original may be an account story that is still to arrive. */
+function useRestoredAssignments(): void {
+  const stores = useStores();
+  const hasPulled = useStore(stores.hasPulled);
+  const purchases = useStore(stores.purchases.store);
+  const storyCount = useStore(stores.library.store, library => Object.keys(library).length);
+
+  useEffect(() => {
+    if (hasPulled) {
+      saveRestoredAssignments(stores);
+    }
+  }, [hasPulled, purchases, storyCount, stores]);
+}
+
 export interface PurchaseProviderProps {
   children: ReactNode;
 }
@@ -56,5 +70,6 @@ export interface PurchaseProviderProps {
 export function PurchaseProvider({ children }: PurchaseProviderProps): ReactElement {
   useStoreRefresh();
   usePurchaseQueue();
+  useRestoredAssignments();
   return <>{children}</>;
 }

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { countCredits } from '../../ai/credits';
 import type { Account } from '../../domain/account';
@@ -17,6 +17,8 @@ export type PaywallTab = 'stories' | 'ai';
 type PaywallHeader = Pick<SheetProps, 'title' | 'message' | 'leading'>;
 
 const COVER_WIDTH = 60;
+/** Below this window width, divided by the font scale, a picture would leave the message a narrow column. */
+const MIN_PICTURE_LAYOUT_WIDTH = 340;
 
 function buildAiHeader(account: Account | null): PaywallHeader {
   const balance = account ? ` You have ${formatCount(countCredits(account), 'request')} left.` : '';
@@ -34,9 +36,9 @@ function buildAiHeader(account: Account | null): PaywallHeader {
 function buildStoriesHeader(content: StoryContent | undefined): PaywallHeader {
   if (!content) {
     return {
-      title: 'Another book in you?',
-      message: 'Pay once for a new story, with all its questions and chapters.',
-      leading: <BookCover kind="novel" width={COVER_WIDTH} title="Your Next Book" />,
+      title: 'Your next book',
+      message: 'A new story comes with every question, and chapters ready for you to write.',
+      leading: <BookCover kind="novel" width={COVER_WIDTH} title="Your Story" />,
     };
   }
   const { story, answers, chapters } = content;
@@ -56,5 +58,7 @@ export function usePaywallHeader(params: PaywallParams, tab: PaywallTab): Paywal
   const content = useLibrary(library =>
     params.cause === 'write' ? findStoryContent(library, params.storyId) : undefined,
   );
-  return tab === 'ai' ? buildAiHeader(account) : buildStoriesHeader(content);
+  const { width, fontScale } = useWindowDimensions();
+  const header = tab === 'ai' ? buildAiHeader(account) : buildStoriesHeader(content);
+  return width / fontScale < MIN_PICTURE_LAYOUT_WIDTH ? { ...header, leading: undefined } : header;
 }

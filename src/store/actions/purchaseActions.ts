@@ -12,7 +12,7 @@ import type { StoreTransaction } from '../../services/billing';
 import type { Stores } from '../stores';
 import { createId } from './entityActions';
 import { getAccount } from './sessionActions';
-import { getStoryState } from './storyActions';
+import { getStoryState, updateStoryState } from './storyActions';
 
 export function listPurchases({ purchases }: Stores): Purchase[] {
   return Object.values(purchases.store.getState());
@@ -67,6 +67,19 @@ function reassignPurchases(stores: Stores, oldStoryId: string, newStoryId: strin
   readOwnership(stores)
     .purchases.filter(({ storyId }) => storyId === oldStoryId)
     .forEach(purchase => assignPurchase(stores, purchase, newStoryId));
+}
+
+/**
+ * Stores the moves to restored copies that `readOwnership` only derives. Each copy forgets its former id, so that
+ * it does not take the purchase again if the writer gives it back to an original on another device.
+ */
+export function saveRestoredAssignments(stores: Stores): void {
+  for (const purchase of readOwnership(stores).purchases) {
+    if (purchase.storyId && purchase.storyId !== stores.purchases.getRow(purchase.id)?.storyId) {
+      assignPurchase(stores, purchase, purchase.storyId);
+      updateStoryState(stores, purchase.storyId, { restoredFromStoryId: null });
+    }
+  }
 }
 
 export function isStoryUnlocked(stores: Stores, storyId: string): boolean {
