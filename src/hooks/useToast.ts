@@ -14,6 +14,7 @@ export interface ToastAction {
 export interface Toaster {
   showToast(message: string, action?: ToastAction): void;
   showErrorToast(message: string): void;
+  hideToast(): void;
 }
 
 export function useToast(): Toaster {
@@ -33,6 +34,7 @@ export function useToast(): Toaster {
     return {
       showToast: (message, action) => presentToast('info', message, action),
       showErrorToast: message => presentToast('error', message),
+      hideToast: () => Toast.hide(),
     };
   }, [keyboard, screenReader]);
 }

@@ -19,7 +19,10 @@ const storyStateSchema = z.object({
   questionId: z.string().nullable().default(null),
   /** The chapter last opened, while that is the writer's latest work on the story. */
   chapterId: z.string().nullable().default(null),
-  readerPosition: z.object({ chapterId: z.string(), paragraphIndex: z.int() }).nullable().default(null),
+  readerPosition: z
+    .object({ chapterId: z.string(), paragraphIndex: z.int(), paragraphFraction: z.number().optional() })
+    .nullable()
+    .default(null),
   hasSeenShapeTip: z.boolean().default(false),
   hasAiConsent: z.boolean().default(false),
   /** The story's word count at its last backup, or when the backup reminder was last dismissed. */

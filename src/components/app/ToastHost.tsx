@@ -26,23 +26,25 @@ function renderToast({
     <View className={COLUMN_CLASS}>
       <View className="min-h-13 flex-row items-center gap-3 rounded-button bg-foreground px-4" style={SHADOWS.raised}>
         <Icon name={type === 'error' ? 'alert-circle' : 'checkmark-circle'} color="background" />
-        <AppText variant="captionStrong" color="background" className="flex-1 py-3">
-          {text1}
-        </AppText>
-        {action && (
-          <Pressable
-            role="button"
-            className="min-h-11 min-w-11 justify-center active:opacity-60"
-            onPress={() => {
-              hide();
-              action.onPress();
-            }}
-          >
-            <AppText variant="bodyStrong" color="primaryContainer" className="underline">
-              {action.label}
-            </AppText>
-          </Pressable>
-        )}
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+          <AppText variant="captionStrong" color="background" className="max-w-full py-3">
+            {text1}
+          </AppText>
+          {action && (
+            <Pressable
+              role="button"
+              className="min-h-11 min-w-11 justify-center active:opacity-60"
+              onPress={() => {
+                hide();
+                action.onPress();
+              }}
+            >
+              <AppText variant="bodyStrong" color="primaryContainer" className="underline">
+                {action.label}
+              </AppText>
+            </Pressable>
+          )}
+        </View>
       </View>
     </View>
   );
