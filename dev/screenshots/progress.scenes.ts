@@ -10,13 +10,10 @@ import {
 } from '../../e2e/support/steps';
 import { captureScreen } from './captureScreen';
 
-test('progress on first run', async ({ page }) => {
+test('progress', async ({ page }) => {
   await launchEmptyLibrary(page);
   await selectTab(page, 'Progress');
   await captureScreen(page, 'progress-empty');
-});
-
-test('weekly goal', async ({ page }) => {
   await launchSeededLibrary(page);
   await selectTab(page, 'Progress');
   await captureScreen(page, 'progress');

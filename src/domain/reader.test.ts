@@ -30,16 +30,17 @@ it('estimates the words that precede each item', () => {
 
 it.each([
   { chapterId: 'first', paragraphIndex: 0, expectedKey: 'first' },
-  { chapterId: 'first', paragraphIndex: 1, expectedKey: 'first/1' },
-  { chapterId: 'first', paragraphIndex: 9, expectedKey: 'first/1' },
-  { chapterId: 'empty', paragraphIndex: 9, expectedKey: 'empty' },
-  { chapterId: 'deleted', paragraphIndex: 1, expectedKey: 'titlePage' },
+  { chapterId: 'first', paragraphIndex: 0, paragraphFraction: 0, expectedKey: 'first/0' },
+  { chapterId: 'first', paragraphIndex: 1, paragraphFraction: 0, expectedKey: 'first/1' },
+  { chapterId: 'first', paragraphIndex: 9, paragraphFraction: 0, expectedKey: 'first/1' },
+  { chapterId: 'empty', paragraphIndex: 9, paragraphFraction: 0, expectedKey: 'empty' },
+  { chapterId: 'deleted', paragraphIndex: 1, paragraphFraction: 0, expectedKey: 'titlePage' },
 ])('resolves paragraph $paragraphIndex of chapter $chapterId to $expectedKey', ({ expectedKey, ...position }) => {
   expect(items[findItemIndex(items, position)].key).toBe(expectedKey);
 });
 
 it('has no position on the end page', () => {
-  expect(getItemPosition(items.at(-1))).toBeNull();
+  expect(getItemPosition(items.at(-1), 0)).toBeNull();
 });
 
 describe('findHighlights', () => {
@@ -48,7 +49,7 @@ describe('findHighlights', () => {
 
   it('ignores the blank lines and indentation before the match', () => {
     expect(findHighlights('first', draft, findMatch('gate'))).toEqual([
-      { chapterId: 'first', paragraphIndex: 1, range: { start: 7, end: 11 }, startFraction: 7 / 11 },
+      { chapterId: 'first', paragraphIndex: 1, range: { start: 7, end: 11 }, paragraphFraction: 7 / 11 },
     ]);
   });
 

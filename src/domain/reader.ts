@@ -6,6 +6,8 @@ import type { TextRange } from './searchText';
 export interface ReaderPosition {
   chapterId: string;
   paragraphIndex: number;
+  /** A point within the paragraph, from 0 to 1, since one can be several screens high. Absent at a heading. */
+  paragraphFraction?: number;
 }
 
 /** A chapter to open the Reader at, and optionally a range of its draft to highlight. */
@@ -25,10 +27,9 @@ export interface ChapterItem {
 /** One row of the Reader's virtualised list. */
 export type ReaderItem = ChapterItem | { type: 'titlePage' | 'endPage'; key: string; chapter?: undefined };
 
+/** A range of one paragraph, with the position of its start. */
 export interface ParagraphHighlight extends ReaderPosition {
   range: TextRange;
-  /** The fraction of the paragraph's length that precedes `range`. */
-  startFraction: number;
 }
 
 const WORDS_PER_MINUTE = 230;
@@ -52,18 +53,24 @@ export function listReaderItems({ chapters }: Manuscript): ReaderItem[] {
 }
 
 /** Returns null for the title page and the end page, so that a finished book reopens at its start. */
-export function getItemPosition(item: ReaderItem | undefined): ReaderPosition | null {
-  return item?.chapter ? { chapterId: item.chapter.id, paragraphIndex: item.paragraphIndex } : null;
+export function getItemPosition(item: ReaderItem | undefined, itemFraction: number): ReaderPosition | null {
+  if (!item?.chapter) {
+    return null;
+  }
+  const paragraphFraction = item.type === 'paragraph' ? itemFraction : undefined;
+  return { chapterId: item.chapter.id, paragraphIndex: item.paragraphIndex, paragraphFraction };
 }
 
 /** Falls back to the chapter's last paragraph when it has shrunk, and to the title page when it is deleted. */
 export function findItemIndex(items: ReaderItem[], position: ReaderPosition | null): number {
-  const chapter = position && items.find(item => item.chapter?.id === position.chapterId)?.chapter;
-  if (!chapter) {
+  const headingIndex = items.findIndex(item => item.key === position?.chapterId);
+  const chapter = items[headingIndex]?.chapter;
+  if (!position || !chapter) {
     return 0;
   }
-  const paragraphIndex = Math.min(position.paragraphIndex, chapter.paragraphs.length - 1);
-  return items.findIndex(item => item.chapter === chapter && item.paragraphIndex >= paragraphIndex);
+  return position.paragraphFraction === undefined
+    ? headingIndex
+    : headingIndex + Math.min(position.paragraphIndex + 1, chapter.paragraphs.length);
 }
 
 /** Maps `range` of `draft` to each paragraph that it touches. */
@@ -75,8 +82,8 @@ export function findHighlights(chapterId: string, draft: string, range: TextRang
     const paragraphIndex = linesToMatchEnd.length - matchedLines.length + lineIndex;
     const end = (linesToMatchEnd[paragraphIndex] as string).length;
     const start = end - line.length;
-    const startFraction = start / (paragraphs[paragraphIndex] as string).length;
-    return { chapterId, paragraphIndex, range: { start, end }, startFraction };
+    const paragraphFraction = start / (paragraphs[paragraphIndex] as string).length;
+    return { chapterId, paragraphIndex, range: { start, end }, paragraphFraction };
   });
 }
 

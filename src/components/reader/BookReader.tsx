@@ -14,7 +14,7 @@ import { ContentsSheet } from './ContentsSheet';
 import { ReaderFooter } from './ReaderFooter';
 import { ReaderList } from './ReaderList';
 import { useHighlights } from './useHighlights';
-import { useReaderScroll } from './useReaderScroll';
+import { useReaderAnchor } from './useReaderAnchor';
 
 export interface BookReaderProps {
   content: StoryContent;
@@ -40,12 +40,12 @@ export function BookReader({ content, target }: BookReaderProps): ReactElement {
   const initialPosition = target
     ? { chapterId: target.chapterId, paragraphIndex: 0 }
     : getStoryState(stores, story.id).readerPosition;
-  const scroll = useReaderScroll({ items, initialPosition, highlight: highlights[0], onSettle: savePosition });
-  const { currentItem, scrollToPosition } = scroll;
+  const anchor = useReaderAnchor({ items, initialPosition, highlight: highlights[0], onSettle: savePosition });
+  const { currentItem, jumpToPosition } = anchor;
   const { chapter } = currentItem;
 
   function openContents(): void {
-    showSheet(<ContentsSheet chapters={manuscript.chapters} currentItem={currentItem} onSelect={scrollToPosition} />);
+    showSheet(<ContentsSheet chapters={manuscript.chapters} currentItem={currentItem} onSelect={jumpToPosition} />);
   }
 
   return (
@@ -70,7 +70,7 @@ export function BookReader({ content, target }: BookReaderProps): ReactElement {
         items={items}
         highlights={highlights}
         isComplete={getStage(content) === 'complete'}
-        scroll={scroll}
+        anchor={anchor}
       />
       <ReaderFooter manuscript={manuscript} item={currentItem} />
     </Screen>

@@ -1,25 +1,27 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import { type ReactElement, useCallback } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Manuscript } from '../../domain/manuscript';
 import type { ParagraphHighlight, ReaderItem } from '../../domain/reader';
+import { useSetting } from '../../hooks/useSetting';
+import { AnchoredList } from './AnchoredList';
 import { Paragraph } from './Paragraph';
 import { ChapterHeading, EndPage, TitlePage } from './ReaderPages';
-import type { ReaderScroll } from './useReaderScroll';
+import type { ReaderAnchor } from './useReaderAnchor';
 
 export interface ReaderListProps {
   manuscript: Manuscript;
   items: ReaderItem[];
   highlights: ParagraphHighlight[];
   isComplete: boolean;
-  scroll: ReaderScroll;
+  anchor: ReaderAnchor;
 }
 
-const getItemKey = (item: ReaderItem): string => item.key;
-const getItemType = (item: ReaderItem): string => item.type;
+export function ReaderList({ manuscript, items, highlights, isComplete, anchor }: ReaderListProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const proseSize = useSetting('proseSize');
 
-export function ReaderList({ manuscript, items, highlights, isComplete, scroll }: ReaderListProps): ReactElement {
   // A stable `renderItem` keeps the mounted paragraphs from re-rendering when the current item changes.
   const renderItem = useCallback<ListRenderItem<ReaderItem>>(
     ({ item }) => (
@@ -33,20 +35,14 @@ export function ReaderList({ manuscript, items, highlights, isComplete, scroll }
     [highlights, isComplete, manuscript],
   );
 
+  // Reflow invalidates every measured height, so the list is then mounted again at the anchor, as after a jump.
   return (
-    <View className={`flex-1 ${scroll.isPositioned ? 'opacity-100' : 'opacity-0'}`}>
-      <FlashList
-        key={scroll.layoutKey}
-        ref={scroll.listRef}
-        testID="Reader list"
-        tabIndex={0}
-        data={items}
-        keyExtractor={getItemKey}
-        getItemType={getItemType}
-        renderItem={renderItem}
-        onLoad={scroll.handleLoad}
-        onScroll={scroll.handleScroll}
-      />
-    </View>
+    <AnchoredList
+      key={[width, fontScale, proseSize, anchor.jumpCount].join('/')}
+      items={items}
+      renderItem={renderItem}
+      getInitialAnchor={anchor.getAnchor}
+      onAnchorChange={anchor.setAnchor}
+    />
   );
 }

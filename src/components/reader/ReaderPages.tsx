@@ -6,21 +6,24 @@ import { formatCount } from '../../domain/format';
 import type { Manuscript, ManuscriptChapter } from '../../domain/manuscript';
 import { AppText, BookCover, Button, Caption } from '../common';
 
-const PAGE_HEIGHT_RATIO = 0.75;
+// The first heading shows below the title page, as a sign that the book scrolls.
+const TITLE_PAGE_HEIGHT_RATIO = 0.75;
+// The end page fills the list, so that it and a short last chapter can scroll to the top.
+const END_PAGE_HEIGHT_RATIO = 1;
 
 function Ornament(): ReactElement {
   return <View className="my-2 h-0.5 w-10 bg-star" />;
 }
 
 interface FullPageProps {
+  heightRatio: number;
   children: ReactNode;
 }
 
-/** As the end page, its height also lets a short last chapter scroll to the top. */
-function FullPage({ children }: FullPageProps): ReactElement {
+function FullPage({ heightRatio, children }: FullPageProps): ReactElement {
   const { height } = useWindowDimensions();
   return (
-    <View className="items-center justify-center gap-3 py-8" style={{ minHeight: height * PAGE_HEIGHT_RATIO }}>
+    <View className="items-center justify-center gap-3 py-8" style={{ minHeight: height * heightRatio }}>
       {children}
     </View>
   );
@@ -33,7 +36,7 @@ export interface TitlePageProps {
 export function TitlePage({ manuscript }: TitlePageProps): ReactElement {
   const { kind, title, authorName, chapters, wordCount } = manuscript;
   return (
-    <FullPage>
+    <FullPage heightRatio={TITLE_PAGE_HEIGHT_RATIO}>
       <BookCover kind={kind} title={title} width={146} />
       <AppText role="heading" variant="display" className="max-w-full pt-6 text-center">
         {title}
@@ -57,7 +60,7 @@ export interface EndPageProps {
 
 export function EndPage({ isComplete }: EndPageProps): ReactElement {
   return (
-    <FullPage>
+    <FullPage heightRatio={END_PAGE_HEIGHT_RATIO}>
       <AppText variant="title" className="text-center">
         {isComplete ? 'The End' : 'The story so far'}
       </AppText>

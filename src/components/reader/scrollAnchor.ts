@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 
-import { findItemIndex, type ParagraphHighlight, type ReaderItem } from '../../domain/reader';
+import { findItemIndex, type ReaderItem, type ReaderPosition } from '../../domain/reader';
 
 /** A scroll position that survives reflow: `itemFraction` of an item's height lies at `listFraction` of the list's. */
 export interface ScrollAnchor {
@@ -9,19 +9,13 @@ export interface ScrollAnchor {
   listFraction: number;
 }
 
-const HIGHLIGHT_LIST_FRACTION = 0.35;
 // Without it, rounding can leave the previous item as the first visible one.
 const ROUNDING_MARGIN = 2;
 
-export function createItemAnchor(index: number): ScrollAnchor {
-  return { index, itemFraction: 0, listFraction: 0 };
-}
-
-/** Points inside the paragraph, because one paragraph can be several screens high. */
-export function createHighlightAnchor(items: ReaderItem[], highlight: ParagraphHighlight): ScrollAnchor {
-  const headingIndex = findItemIndex(items, { chapterId: highlight.chapterId, paragraphIndex: 0 });
-  const index = headingIndex + 1 + highlight.paragraphIndex;
-  return { index, itemFraction: highlight.startFraction, listFraction: HIGHLIGHT_LIST_FRACTION };
+export function createAnchor(items: ReaderItem[], position: ReaderPosition | null, listFraction = 0): ScrollAnchor {
+  const index = findItemIndex(items, position);
+  const itemFraction = items[index]?.type === 'paragraph' ? (position?.paragraphFraction ?? 0) : 0;
+  return { index, itemFraction, listFraction };
 }
 
 /** Returns the point at the top edge of `list`, or undefined when no item is there. */
@@ -35,12 +29,11 @@ export function readAnchor(list: FlashListRef<ReaderItem> | null): ScrollAnchor 
 }
 
 export async function scrollToAnchor(list: FlashListRef<ReaderItem> | null, anchor: ScrollAnchor): Promise<void> {
+  if (!list) {
+    return;
+  }
   const { index, itemFraction, listFraction } = anchor;
   // `viewPosition` aligns that fraction of the item with the same fraction of the list.
-  await list?.scrollToIndex({
-    index,
-    animated: false,
-    viewPosition: itemFraction,
-    viewOffset: (itemFraction - listFraction) * list.getWindowSize().height + ROUNDING_MARGIN,
-  });
+  const viewOffset = (itemFraction - listFraction) * list.getWindowSize().height + ROUNDING_MARGIN;
+  await list.scrollToIndex({ index, animated: false, viewPosition: itemFraction, viewOffset });
 }
