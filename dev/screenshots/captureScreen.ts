@@ -20,6 +20,7 @@ const VARIANTS: Variant[] = [
   DEFAULT_VARIANT,
 ];
 
+const SCHEME_DELAY_MS = 100;
 const LAYOUT_DELAY_MS = 450;
 
 async function checkAccessibility(page: Page, description: string): Promise<void> {
@@ -33,8 +34,10 @@ async function checkAccessibility(page: Page, description: string): Promise<void
 /** Saves the screen as build/screenshots/<variant>/<name>.png in every variant, and runs axe in light and dark. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   for (const { name: variantName, width, height, colorScheme, textScale } of VARIANTS) {
-    await page.setViewportSize({ width, height });
     await page.emulateMedia({ colorScheme });
+    // A render in the same frame, such as a resize causes, makes the page miss the change of scheme.
+    await page.waitForTimeout(SCHEME_DELAY_MS);
+    await page.setViewportSize({ width, height });
     await page.evaluate(scale => document.documentElement.style.setProperty('font-size', `${scale * 100}%`), textScale);
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     await page.screenshot({ path: `build/screenshots/${variantName}/${name}.png` });
