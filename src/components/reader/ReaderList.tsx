@@ -19,7 +19,7 @@ export interface ReaderListProps {
 }
 
 export function ReaderList({ manuscript, items, highlights, isComplete, anchor }: ReaderListProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const proseSize = useSetting('proseSize');
 
   // A stable `renderItem` keeps the mounted paragraphs from re-rendering when the current item changes.
@@ -38,7 +38,7 @@ export function ReaderList({ manuscript, items, highlights, isComplete, anchor }
   // Reflow invalidates every measured height, so the list is then mounted again at the anchor, as after a jump.
   return (
     <AnchoredList
-      key={[width, fontScale, proseSize, anchor.jumpCount].join('/')}
+      key={[width, height, fontScale, proseSize, anchor.jumpCount].join('/')}
       items={items}
       renderItem={renderItem}
       getInitialAnchor={anchor.getAnchor}
