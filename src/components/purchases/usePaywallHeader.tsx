@@ -5,9 +5,11 @@ import type { Account } from '../../domain/account';
 import { getWrittenAnswers } from '../../domain/answers';
 import type { StoryContent } from '../../domain/entities';
 import { formatCount } from '../../domain/format';
+import { findUsablePurchase } from '../../domain/purchaseRules';
 import { findStoryContent } from '../../domain/storyContent';
 import { useAccount } from '../../hooks/useAccount';
 import { useLibrary } from '../../hooks/useLibrary';
+import { useOwnership } from '../../hooks/useStoryAccess';
 import type { PaywallParams } from '../../navigation/routes';
 import { BookCover, IconTile } from '../common';
 import type { SheetProps } from '../sheets';
@@ -33,22 +35,22 @@ function buildAiHeader(account: Account | null): PaywallHeader {
   };
 }
 
-function buildStoriesHeader(content: StoryContent | undefined): PaywallHeader {
+function buildStoriesHeader(content: StoryContent | undefined, hasUsablePurchase: boolean): PaywallHeader {
   if (!content) {
     return {
       title: 'Your next book',
-      message: 'A new story comes with every question, and chapters ready for you to write.',
+      message: 'Start another story, and take it from first question to finished draft.',
       leading: <BookCover kind="novel" width={COVER_WIDTH} title="Your Story" />,
     };
   }
   const { story, answers, chapters } = content;
   const answerCount = getWrittenAnswers(answers).length;
+  const summary = `You have ${formatCount(answerCount, 'answer')} and ${formatCount(chapters.length, 'chapter')}.`;
+  const action = hasUsablePurchase ? 'Unlock this story' : 'Pay once';
   return {
     title: 'Ready to write it?',
     message:
-      answerCount > 0
-        ? `You have ${formatCount(answerCount, 'answer')} and ${formatCount(chapters.length, 'chapter')}. Pay once and turn them into your book.`
-        : 'Pay once to write every chapter of this book.',
+      answerCount > 0 ? `${summary} ${action} and turn them into your book.` : `${action} to write every chapter.`,
     leading: <BookCover kind={story.kind} width={COVER_WIDTH} title={story.title} />,
   };
 }
@@ -58,7 +60,8 @@ export function usePaywallHeader(params: PaywallParams, tab: PaywallTab): Paywal
   const content = useLibrary(library =>
     params.cause === 'write' ? findStoryContent(library, params.storyId) : undefined,
   );
+  const hasUsablePurchase = findUsablePurchase(useOwnership(), 'write') !== undefined;
   const { width, fontScale } = useWindowDimensions();
-  const header = tab === 'ai' ? buildAiHeader(account) : buildStoriesHeader(content);
+  const header = tab === 'ai' ? buildAiHeader(account) : buildStoriesHeader(content, hasUsablePurchase);
   return width / fontScale < MIN_PICTURE_LAYOUT_WIDTH ? { ...header, leading: undefined } : header;
 }
