@@ -4,25 +4,14 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 
-import {
-  Button,
-  COLUMN_CLASS,
-  CoverFan,
-  EmptyState,
-  IconButton,
-  Screen,
-  ScreenBody,
-  ScreenList,
-  SectionLabel,
-  TabHeader,
-} from '../components/common';
+import { Button, COLUMN_CLASS, IconButton, Screen, ScreenList, SectionLabel, TabHeader } from '../components/common';
+import { EmptyLibrary } from '../components/library/EmptyLibrary';
 import { BackupReminder, UnreadableRecordsNotice } from '../components/library/LibraryNotices';
 import { StoryCard } from '../components/library/StoryCard';
 import { SHADOWS } from '../constants/theme';
 import { useStores } from '../context/StoresContext';
 import type { StoryRecords } from '../domain/records';
 import { getStoryContent, listActiveStories } from '../domain/storyContent';
-import { useAccount } from '../hooks/useAccount';
 import { useLibrary } from '../hooks/useLibrary';
 import { useOpenNewStory } from '../hooks/useStoryAccess';
 
@@ -35,30 +24,6 @@ function useRecentStories(): StoryRecords[] {
       const getOpenedAt = ({ story }: StoryRecords): number => states[story.entity.id]?.openedAt ?? 0;
       return [...stories].sort((first, second) => getOpenedAt(second) - getOpenedAt(first));
     }),
-  );
-}
-
-function EmptyLibrary(): ReactElement {
-  const { navigate } = useNavigation();
-  const openNewStory = useOpenNewStory();
-  const account = useAccount();
-  return (
-    <ScreenBody>
-      <UnreadableRecordsNotice />
-      <EmptyState
-        artwork={<CoverFan />}
-        title="Start your first story"
-        message="You don’t need an outline or an opening line. We’ll begin with one easy question."
-      >
-        <Button icon="add" label="New story" className="mb-2 self-center" onPress={openNewStory} />
-        <View>
-          <Button variant="text" size="small" label="Restore from a backup" onPress={() => navigate('Restore')} />
-          {!account && (
-            <Button variant="text" size="small" label="I already have an account" onPress={() => navigate('SignIn')} />
-          )}
-        </View>
-      </EmptyState>
-    </ScreenBody>
   );
 }
 
