@@ -4,5 +4,6 @@ import type { ApiSchemas } from './types';
 export const accountAPI = {
   getAccount: (client: ApiClient): Promise<ApiSchemas['Account']> => client.sendRequest({ url: '/account' }),
 
-  deleteAccount: (client: ApiClient): Promise<void> => client.sendRequest({ method: 'post', url: '/account/delete' }),
+  deleteAccount: (client: ApiClient): Promise<void> =>
+    client.sendIrreversibleRequest({ method: 'post', url: '/account/delete' }),
 };

@@ -6,17 +6,17 @@ export const aiAPI = {
     client: ApiClient,
     data: ApiSchemas['AiStoryRequest'],
   ): Promise<ApiSchemas['SuggestStructureResponse']> =>
-    client.sendRequest({ method: 'post', url: '/ai/suggestStructure', data }),
+    client.sendIrreversibleRequest({ method: 'post', url: '/ai/suggestStructure', data }),
 
   findGaps: (client: ApiClient, data: ApiSchemas['AiStoryRequest']): Promise<ApiSchemas['FindGapsResponse']> =>
-    client.sendRequest({ method: 'post', url: '/ai/findGaps', data }),
+    client.sendIrreversibleRequest({ method: 'post', url: '/ai/findGaps', data }),
 
   suggestQuestions: (
     client: ApiClient,
     data: ApiSchemas['SuggestQuestionsRequest'],
   ): Promise<ApiSchemas['SuggestQuestionsResponse']> =>
-    client.sendRequest({ method: 'post', url: '/ai/suggestQuestions', data }),
+    client.sendIrreversibleRequest({ method: 'post', url: '/ai/suggestQuestions', data }),
 
   proofreadText: (client: ApiClient, data: ApiSchemas['ProofreadRequest']): Promise<ApiSchemas['ProofreadResponse']> =>
-    client.sendRequest({ method: 'post', url: '/ai/proofread', data }),
+    client.sendIrreversibleRequest({ method: 'post', url: '/ai/proofread', data }),
 };

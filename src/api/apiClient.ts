@@ -10,6 +10,8 @@ import { classifyFailure, SessionEndedError } from './failures';
 export interface ApiClient {
   /** Sends the bearer token. A 401 ends the session. Rejects unless one account stays signed in throughout. */
   sendRequest<Reply = void>(config: AxiosRequestConfig): Promise<Reply>;
+  /** As `sendRequest`, but delivers the reply after a sign-out too, because the request cannot be repeated. */
+  sendIrreversibleRequest<Reply = void>(config: AxiosRequestConfig): Promise<Reply>;
   sendPublicRequest<Reply = void>(config: AxiosRequestConfig): Promise<Reply>;
 }
 
@@ -43,14 +45,12 @@ export function createApiClient(
     }
   }
 
-  async function sendRequest<Reply>(config: AxiosRequestConfig): Promise<Reply> {
+  async function sendIrreversibleRequest<Reply>(config: AxiosRequestConfig): Promise<Reply> {
     const uid = getAccount(stores)?.uid;
     const token = await secretStorage.getSecret('sessionToken');
     assertSignedIn(uid);
     try {
-      const reply = await sendPublicRequest<Reply>({ ...config, headers: buildAuthHeaders(token) });
-      assertSignedIn(uid);
-      return reply;
+      return await sendPublicRequest<Reply>({ ...config, headers: buildAuthHeaders(token) });
     } catch (error) {
       // A late 401 for an earlier token must not end the session that replaced it.
       const isTokenRefused =
@@ -62,5 +62,12 @@ export function createApiClient(
     }
   }
 
-  return { sendRequest, sendPublicRequest };
+  async function sendRequest<Reply>(config: AxiosRequestConfig): Promise<Reply> {
+    const uid = getAccount(stores)?.uid;
+    const reply = await sendIrreversibleRequest<Reply>(config);
+    assertSignedIn(uid);
+    return reply;
+  }
+
+  return { sendRequest, sendIrreversibleRequest, sendPublicRequest };
 }

@@ -2,10 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 
 import { seedPurchase } from '../../dev/seedPurchases';
 import { seedStory } from '../../dev/seedStory';
+import { disableStorySync } from '../../src/store/actions/syncActions';
 import { buildAiStory, launchAiApp, listAiRequests, startFindGaps, startProofread } from '../aiSteps';
 import { STORY_ID } from '../builders';
 import { advanceTime, launchSeededApp, openStory, pressButton, pressControl, selectTab } from '../renderApp';
-import { completeSignIn, getServerAccount, launchSignedInApp } from '../signIn';
+import { completeSignIn, EMAIL, getServerAccount, launchSignedInApp } from '../signIn';
+import { createSyncedDevice } from '../sync/syncDevice';
 
 const queryAiPaywall = () => screen.queryByRole('radio', { name: 'AI help', checked: true });
 
@@ -110,6 +112,19 @@ describe('consent', () => {
     );
   });
 
+  it('is asked again when another device turned sync off while the sheet was open', async () => {
+    const { api } = await launchSignedInApp({ accountStories: [buildAiStory()] });
+    await startFindGaps();
+    const otherDevice = await createSyncedDevice(api);
+    disableStorySync(otherDevice.stores, STORY_ID);
+    await otherDevice.runCycle();
+    await advanceTime(15_000);
+
+    await pressButton('Agree and continue');
+
+    expect(screen.getByRole('button', { name: 'Save to my account and continue' })).toBeOnTheScreen();
+  });
+
   it('keeps the chapter open and unlocked when saving to the account gives it a new id', async () => {
     await launchSignedInApp({
       isLocked: true,
@@ -191,6 +206,32 @@ describe('a request whose progress sheet was left', () => {
     await pressButton('Review');
 
     expect(screen.getByText('2 possible gaps')).toBeOnTheScreen();
+  });
+
+  describe('during sign-out', () => {
+    beforeEach(async () => {
+      await pressButton('Back');
+      await selectTab('Account');
+      await pressButton(`Sign out, ${EMAIL}`);
+    });
+
+    it('keeps its result', async () => {
+      await pressButton('Sign out');
+      await advanceTime(8_000);
+
+      await pressButton('Review');
+
+      expect(screen.getByText('2 possible gaps')).toBeOnTheScreen();
+    });
+
+    it('offers no review once its story is removed from the device', async () => {
+      await pressControl('checkbox', /^Remove 1 synced story/);
+      await pressButton('Sign out and remove');
+
+      await advanceTime(8_000);
+
+      expect(screen.queryByText(/ready to review/)).toBeNull();
+    });
   });
 });
 

@@ -101,6 +101,14 @@ describe('deleting the account', () => {
     expect(getStorySyncState(deviceA.listStories()[0], undefined)).toBe('deviceOnly');
   });
 
+  it('makes the stories device-only when a background cycle gets a 401 before the reply arrives', async () => {
+    deviceA.interceptReply('post', () => expect(deviceA.runCycle()).rejects.toThrow());
+
+    await deleteAccount(deviceA, uid);
+
+    expect(getStorySyncState(deviceA.listStories()[0], undefined)).toBe('deviceOnly');
+  });
+
   it('is refused while the device cannot store what it pulled', async () => {
     deviceA.faults.isDiskFull = true;
 

@@ -34,13 +34,13 @@ function callRoute(state: FakeState, config: InternalAxiosRequestConfig): unknow
   if (!handleRequest) {
     throw createApiError(404, 'not_found');
   }
+  const session = state.sessionsByToken.get(String(headers.Authorization).replace('Bearer ', ''));
   return handleRequest({
     state,
     pathId,
     query: params,
     body: JSON.parse(data) as never,
     get session() {
-      const session = state.sessionsByToken.get(String(headers.Authorization).replace('Bearer ', ''));
       if (!session) {
         throw createApiError(401, 'unauthorized');
       }

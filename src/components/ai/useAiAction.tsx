@@ -8,12 +8,12 @@ import type { AiTarget } from '../../domain/aiReview';
 import { findStoryContent } from '../../domain/storyContent';
 import { useToast } from '../../hooks/useToast';
 import { getAccount } from '../../store/actions/sessionActions';
-import { getStoryState } from '../../store/actions/storyActions';
+import { getStoryState, updateStoryState } from '../../store/actions/storyActions';
 import { isAccountStory } from '../../sync/syncQueue';
 import { AiConsentSheet } from './AiConsentSheet';
 import { AiMessageSheet } from './AiSheets';
 import { useAiRequest } from './useAiRequest';
-import { useGrantConsent } from './useGrantConsent';
+import { useSaveToAccount } from './useSaveToAccount';
 
 /** Returns a function that checks the balance, the input and consent, in that order, and then sends the request. */
 export function useAiAction(): (target: AiTarget) => void {
@@ -21,7 +21,7 @@ export function useAiAction(): (target: AiTarget) => void {
   const navigation = useNavigation();
   const { showSheet } = useSheet();
   const { showErrorToast } = useToast();
-  const grantConsent = useGrantConsent();
+  const saveToAccount = useSaveToAccount();
   const sendRequest = useAiRequest(openPaywall);
 
   function openPaywall(target: AiTarget): void {
@@ -34,10 +34,16 @@ export function useAiAction(): (target: AiTarget) => void {
     navigation.navigate('Paywall', { cause: 'ai' });
   }
 
-  function continueWithConsent(target: AiTarget): void {
-    grantConsent(target).then(runAction, () =>
-      showErrorToast('Couldn’t save this story to your account. Please try again.'),
-    );
+  /** `shouldSaveToAccount` is what the sheet asked, since another device can turn sync off while it is open. */
+  function continueWithConsent(target: AiTarget, shouldSaveToAccount: boolean): void {
+    updateStoryState(stores, target.storyId, { hasAiConsent: true });
+    if (shouldSaveToAccount) {
+      saveToAccount(target).then(runAction, () =>
+        showErrorToast('Couldn’t save this story to your account. Please try again.'),
+      );
+    } else {
+      runAction(target);
+    }
   }
 
   function runAction(target: AiTarget): void {
@@ -55,7 +61,9 @@ export function useAiAction(): (target: AiTarget) => void {
     } else if (inputProblem) {
       showSheet(<AiMessageSheet {...inputProblem} />);
     } else if (isDeviceOnly || !getStoryState(stores, target.storyId).hasAiConsent) {
-      showSheet(<AiConsentSheet isDeviceOnly={isDeviceOnly} onConsent={() => continueWithConsent(target)} />);
+      showSheet(
+        <AiConsentSheet isDeviceOnly={isDeviceOnly} onConsent={() => continueWithConsent(target, isDeviceOnly)} />,
+      );
     } else {
       sendRequest({ content, target });
     }

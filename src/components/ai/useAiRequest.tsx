@@ -26,9 +26,6 @@ const FAILURE_MESSAGES: FailureMessages = {
   offline: 'The request failed. Check your connection and try again.',
 };
 
-// react-query polls a pending mutation at this interval once its component has unmounted.
-const MUTATION_GC_TIME_MS = 1_000;
-
 interface AiRequest {
   content: StoryContent;
   target: AiTarget;
@@ -63,11 +60,11 @@ export function useAiRequest(onInsufficientCredits: (target: AiTarget) => void):
       reportEmptyResult(target, isForeground);
       return;
     }
-    saveAiReview(stores, review);
+    const isSaved = saveAiReview(stores, review);
     if (isForeground) {
       closeSheet();
       openReview(target);
-    } else {
+    } else if (isSaved) {
       const message = `${formatCount(suggestions.length, ACTION_LABELS[target.type].noun)} ready to review`;
       showToast(message, { label: 'Review', onPress: () => openReview(target) });
     }
@@ -91,7 +88,6 @@ export function useAiRequest(onInsufficientCredits: (target: AiTarget) => void):
     mutationFn: ({ content, target }: AiRequest) => requestReview(client, content, target),
     onSuccess: handleReply,
     onError: handleFailure,
-    gcTime: MUTATION_GC_TIME_MS,
   });
 
   return request => {

@@ -38,13 +38,14 @@ export function clearCachedCredits(stores: Stores): void {
   }
 }
 
-/** Stores `review`, unless its story or chapter was erased while the request ran. */
-export function saveAiReview({ aiReviews, library }: Stores, review: AiReview): void {
+/** Stores `review` and returns true, unless its story or chapter was erased while the request ran. */
+export function saveAiReview({ aiReviews, library }: Stores, review: AiReview): boolean {
   const record = library.getRecord(getTargetEntityId(review.target));
   const isErased = !record || (record.entityType === 'chapter' && record.entity.purgedAt !== null);
   if (!isErased) {
     aiReviews.setRow(getTargetKey(review.target), review);
   }
+  return !isErased;
 }
 
 /** Erases the reviews of a story or a chapter, since they quote its text. */

@@ -3,7 +3,6 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useStores } from '../../context/StoresContext';
 import type { AiTarget } from '../../domain/aiReview';
 import type { IdMap } from '../../store/actions/copyActions';
-import { updateStoryState } from '../../store/actions/storyActions';
 import { enableStorySync } from '../../store/actions/syncActions';
 
 /** Returns the new value of each field of `fields` that holds a replaced id. */
@@ -13,10 +12,10 @@ function getChangedIds(fields: object, newIds: IdMap): Record<string, string | u
 }
 
 /**
- * Returns a function that puts the story in the account and records consent. If that gives the story new ids,
- * the open routes and the returned target have them.
+ * Returns a function that puts the target's story in the account. If that gives the story new ids, the open routes
+ * and the returned target have them.
  */
-export function useGrantConsent(): (target: AiTarget) => Promise<AiTarget> {
+export function useSaveToAccount(): (target: AiTarget) => Promise<AiTarget> {
   const stores = useStores();
   const navigation = useNavigation();
 
@@ -31,8 +30,6 @@ export function useGrantConsent(): (target: AiTarget) => Promise<AiTarget> {
 
   return async target => {
     const newIds = await enableStorySync(stores, target.storyId, updateRoutes);
-    const currentTarget = { ...target, ...getChangedIds(target, newIds) };
-    updateStoryState(stores, currentTarget.storyId, { hasAiConsent: true });
-    return currentTarget;
+    return { ...target, ...getChangedIds(target, newIds) };
   };
 }
