@@ -10,9 +10,9 @@ export interface Ownership {
 }
 
 /** What an assignable purchase unlocks. An `absent` story may be lost, deleted for good, or on another device. */
-export type Assignment = { status: 'unassigned' | 'absent' } | { status: 'active' | 'trashed'; story: Story };
+type Assignment = { status: 'unassigned' | 'absent' } | { status: 'active' | 'trashed'; story: Story };
 
-export type StoryAction = 'write' | 'newStory';
+type StoryAction = 'write' | 'newStory';
 
 export function ownsProduct({ purchases }: Ownership, productId: ProductId): boolean {
   return purchases.some(purchase => purchase.productId === productId);
@@ -51,19 +51,24 @@ function listEligiblePurchases(ownership: Ownership, action: StoryAction): Purch
     .sort((first, second) => compareStrings(first.productId, second.productId));
 }
 
+export function findUnassignedPurchase(ownership: Ownership, action: StoryAction): Purchase | undefined {
+  return listEligiblePurchases(ownership, action).find(
+    purchase => getAssignment(ownership, purchase).status === 'unassigned',
+  );
+}
+
 /** Finds the purchase to offer in place of a sale: an unassigned one, or else one whose story is absent. */
 export function findUsablePurchase(ownership: Ownership, action: StoryAction): Purchase | undefined {
-  const purchases = listEligiblePurchases(ownership, action);
   return (
-    purchases.find(purchase => getAssignment(ownership, purchase).status === 'unassigned') ??
-    purchases.find(purchase => getAssignment(ownership, purchase).status === 'absent')
+    findUnassignedPurchase(ownership, action) ??
+    listEligiblePurchases(ownership, action).find(purchase => getAssignment(ownership, purchase).status === 'absent')
   );
 }
 
 /** Finds the purchase that the next story takes without asking. */
 export function findPurchaseForNewStory(ownership: Ownership): Purchase | undefined {
-  const purchase = findUsablePurchase(ownership, 'newStory');
-  if (!purchase || ownsProduct(ownership, 'full') || getAssignment(ownership, purchase).status !== 'unassigned') {
+  const purchase = findUnassignedPurchase(ownership, 'newStory');
+  if (!purchase || ownsProduct(ownership, 'full')) {
     return undefined;
   }
   // Creating the only story is free, so it does not use up a slot.

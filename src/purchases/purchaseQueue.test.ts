@@ -83,6 +83,20 @@ describe('store transactions', () => {
     expect(isStoryUnlocked(stores, STORY_ID)).toBe(true);
   });
 
+  it('gives an approved payment to its own story after an attempt for another was cancelled', async () => {
+    const app = await loadApp();
+    seedStory(app.stores, buildContent({ story: buildStory({ id: 'other' }) }));
+    app.billing.setOutcome('pending');
+    await app.buyProduct('finish_first', STORY_ID);
+    app.billing.setOutcome('cancelled');
+    await app.buyProduct('finish_first', 'other');
+
+    app.billing.approvePendingPurchases();
+    await refreshTransactions(app.stores, app.billing);
+
+    expect(listPurchases(app.stores)).toMatchObject([{ storyId: STORY_ID }]);
+  });
+
   it('restores finish_first unassigned while signed out', async () => {
     const { stores, billing } = await loadApp();
     await billing.purchase('finish_first');
@@ -154,19 +168,22 @@ describe('sending receipts', () => {
     expect(app.device.sendRequest).toHaveBeenCalledTimes(1);
   });
 
-  it.each(['store_unavailable', 'purchase_pending'])('sends the next receipt after %s, and retries', async code => {
-    const app = await loadApp();
-    const account = await app.signIn();
-    await app.buyProduct('ai_pack_20');
-    await app.buyProduct('ai_pack_100');
-    app.device.sendRequest.mockRejectedValueOnce(buildApiError(code));
+  it.each(['store_unavailable', 'purchase_pending', 'internal_error'])(
+    'sends the next receipt after %s, and retries',
+    async code => {
+      const app = await loadApp();
+      const account = await app.signIn();
+      await app.buyProduct('ai_pack_20');
+      await app.buyProduct('ai_pack_100');
+      app.device.sendRequest.mockRejectedValueOnce(buildApiError(code));
 
-    await app.sendPurchases();
-    expect(account.packCredits).toBe(100);
+      await app.sendPurchases();
+      expect(account.packCredits).toBe(100);
 
-    await app.sendPurchases();
-    expect(account.packCredits).toBe(120);
-  });
+      await app.sendPurchases();
+      expect(account.packCredits).toBe(120);
+    },
+  );
 
   it('keeps a receipt after purchase_invalid and sends it again only on restore', async () => {
     const app = await loadApp();

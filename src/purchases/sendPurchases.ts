@@ -16,7 +16,12 @@ import { getAccount, storeAccount } from '../store/actions/sessionActions';
 import type { Stores } from '../store/stores';
 
 /** These leave one receipt queued without holding up the others. */
-const TEMPORARY_RECEIPT_FAILURES: ApiFailure[] = ['purchase_pending', 'store_unavailable'];
+const SINGLE_RECEIPT_FAILURES: ApiFailure[] = [
+  'purchase_pending',
+  'store_unavailable',
+  'invalid_request',
+  'internal_error',
+];
 
 async function sendReceipt(
   stores: Stores,
@@ -35,7 +40,7 @@ async function sendReceipt(
     const { data: rejectionCode } = rejectionCodeSchema.safeParse(failure);
     if (rejectionCode) {
       savePurchases(stores, markReceiptSent(listPurchases(stores), purchase, uid, rejectionCode));
-    } else if (!TEMPORARY_RECEIPT_FAILURES.includes(failure)) {
+    } else if (!SINGLE_RECEIPT_FAILURES.includes(failure)) {
       throw error;
     }
   }

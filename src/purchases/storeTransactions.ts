@@ -48,8 +48,8 @@ export async function buyProduct(
   storyId: string | null,
 ): Promise<PurchaseResult> {
   const { purchaseRequests } = stores;
-  const pendingSince = purchaseRequests.getRow(productId)?.pendingSince ?? null;
-  purchaseRequests.setRow(productId, { storyId, pendingSince });
+  const previousRequest = purchaseRequests.getRow(productId);
+  purchaseRequests.setRow(productId, { storyId, pendingSince: previousRequest?.pendingSince ?? null });
 
   const result = await billing.purchase(productId);
   if (result.status === 'success') {
@@ -57,7 +57,9 @@ export async function buyProduct(
     purchaseRequests.removeRow(productId);
   } else if (result.status === 'pending') {
     purchaseRequests.setRow(productId, { storyId, pendingSince: Date.now() });
-  } else if (pendingSince === null) {
+  } else if (previousRequest?.pendingSince) {
+    purchaseRequests.setRow(productId, previousRequest);
+  } else {
     purchaseRequests.removeRow(productId);
   }
   return result;

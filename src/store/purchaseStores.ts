@@ -11,7 +11,7 @@ const purchaseRequestSchema = z.object({
   pendingSince: z.number().nullable(),
 });
 
-export type PurchaseRequest = z.infer<typeof purchaseRequestSchema>;
+type PurchaseRequest = z.infer<typeof purchaseRequestSchema>;
 
 export interface PurchaseStores {
   /** Both the cache of what is owned and the queue of what the server has yet to learn. */

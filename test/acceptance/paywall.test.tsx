@@ -98,6 +98,19 @@ describe('a locked chapter', () => {
     expectEditableChapter();
   });
 
+  it('is not offered the purchase of an account story that is still to be pulled', async () => {
+    const device = createTestDevice();
+    device.sendRequest.mockImplementation(config =>
+      config.url === '/sync' ? new Promise(() => {}) : device.api.adapter(config),
+    );
+    const purchases = [{ purchaseId: 'slot', productId: 'story_slot' as const, storyId: 'unpulled' }];
+    await launchSignedInApp({ ...FREE_STORY, account: { purchases } }, device);
+
+    await openChapter('Alder Lane', 'Leaving');
+
+    expect(await screen.findByRole('button', { name: BUY_LABEL })).toBeOnTheScreen();
+  });
+
   it('names the story in Trash that holds finish_first, and does not sell it again', async () => {
     const trashed = buildContent({ story: buildStory({ id: 'trashed', title: 'Cork', deletedAt: TIMESTAMP }) });
 

@@ -2,17 +2,18 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { useStores } from '../../context/StoresContext';
-import { findPaidStoryInTrash, findUsablePurchase, getAssignment, listStoryOffers } from '../../domain/purchaseRules';
+import { findPaidStoryInTrash, getAssignment, listStoryOffers } from '../../domain/purchaseRules';
 import { useOwnership } from '../../hooks/useStoryAccess';
 import type { PaywallParams } from '../../navigation/routes';
 import { assignPurchase } from '../../store/actions/purchaseActions';
 import { Button, Notice } from '../common';
 import { ProductOffers } from './ProductOffers';
 import { useIsBuying } from './useCheckout';
+import { useUsablePurchase } from './useUsablePurchase';
 
 const UNASSIGNED_MESSAGE = 'You’ve already paid for a story and haven’t used that purchase yet.';
 const ABSENT_MESSAGE =
-  'You’ve already paid for a story that isn’t on this device. You can use that purchase here instead. If the story is still on another device, its chapters become read-only there.';
+  'You’ve already paid for a story that isn’t on this device. You can use that purchase here instead. If that story is still in your account or on another device, its chapters become read-only.';
 
 export interface StoryOffersProps {
   params: PaywallParams;
@@ -26,7 +27,7 @@ export function StoryOffers({ params }: StoryOffersProps): ReactElement {
   const [isReuseDeclined, setIsReuseDeclined] = useState(false);
   const storyId = params.cause === 'write' ? params.storyId : null;
   const productIds = listStoryOffers(ownership, storyId !== null);
-  const usablePurchase = params.cause === 'ai' ? undefined : findUsablePurchase(ownership, params.cause);
+  const usablePurchase = useUsablePurchase(params);
   const trashedStory = findPaidStoryInTrash(ownership);
 
   if (productIds.length === 0) {

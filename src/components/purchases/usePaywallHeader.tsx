@@ -5,14 +5,13 @@ import type { Account } from '../../domain/account';
 import { getWrittenAnswers } from '../../domain/answers';
 import type { StoryContent } from '../../domain/entities';
 import { formatCount } from '../../domain/format';
-import { findUsablePurchase } from '../../domain/purchaseRules';
 import { findStoryContent } from '../../domain/storyContent';
 import { useAccount } from '../../hooks/useAccount';
 import { useLibrary } from '../../hooks/useLibrary';
-import { useOwnership } from '../../hooks/useStoryAccess';
 import type { PaywallParams } from '../../navigation/routes';
 import { BookCover, IconTile } from '../common';
 import type { SheetProps } from '../sheets';
+import { useUsablePurchase } from './useUsablePurchase';
 
 export type PaywallTab = 'stories' | 'ai';
 
@@ -60,7 +59,7 @@ export function usePaywallHeader(params: PaywallParams, tab: PaywallTab): Paywal
   const content = useLibrary(library =>
     params.cause === 'write' ? findStoryContent(library, params.storyId) : undefined,
   );
-  const hasUsablePurchase = findUsablePurchase(useOwnership(), 'write') !== undefined;
+  const hasUsablePurchase = useUsablePurchase(params) !== undefined;
   const { width, fontScale } = useWindowDimensions();
   const header = tab === 'ai' ? buildAiHeader(account) : buildStoriesHeader(content, hasUsablePurchase);
   return width / fontScale < MIN_PICTURE_LAYOUT_WIDTH ? { ...header, leading: undefined } : header;
