@@ -30,6 +30,13 @@ export function isAccountStory({ library }: Stores, uid: string, storyId: string
   return library.store.getState()[storyId]?.story.ownerUid === uid;
 }
 
+/** Whether the server has acknowledged no record of the story, so that there is nothing to pull. */
+export function isAwaitingFirstUpload({ library, pullCursors }: Stores, uid: string, storyId: string): boolean {
+  // A change of epoch also sets every version to 0, and clears the cursor's epoch.
+  const hasEpoch = pullCursors.getRow(uid)?.epoch !== undefined;
+  return hasEpoch && library.listRecords(storyId).every(record => record.version === 0);
+}
+
 /** Lists the stories that sync with the account, those in Trash included. */
 export function listAccountStories({ library }: Stores, uid: string): StoryRecords[] {
   return Object.values(library.store.getState()).filter(records => records.story.ownerUid === uid);

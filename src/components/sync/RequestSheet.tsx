@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import { View } from 'react-native';
 
-import { classifyFailure, describeFailure } from '../../api/failures';
-import { useSheet } from '../../context/SheetContext';
+import { classifyFailure, describeFailure, type FailureMessages } from '../../api/failures';
+import { SheetClosingContext, useSheet } from '../../context/SheetContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useToast } from '../../hooks/useToast';
 import { Button, Notice } from '../common';
@@ -12,19 +12,26 @@ import { type ConfirmSheetProps, Sheet } from '../sheets';
 export interface RequestSheetProps extends ConfirmSheetProps {
   onConfirm(): Promise<void>;
   successMessage: string;
+  failureMessages?: FailureMessages;
   children?: ReactNode;
 }
 
-/** A confirmation that stays open while `onConfirm` runs, and shows its failure. */
+/** A confirmation that stays open while `onConfirm` runs, and shows its failure, in a toast if it was closed. */
 export function RequestSheet(props: RequestSheetProps): ReactElement {
-  const { title, message, confirmLabel, isDestructive, onConfirm, successMessage, children } = props;
+  const { title, message, confirmLabel, isDestructive, onConfirm, successMessage, failureMessages, children } = props;
   const { closeSheet } = useSheet();
-  const { showToast } = useToast();
+  const isClosing = useContext(SheetClosingContext);
+  const { showToast, showErrorToast } = useToast();
   const { mutate, isPending, error } = useMutation({
     mutationFn: onConfirm,
     onSuccess: () => showToast(successMessage),
+    onError(requestError) {
+      if (isClosing) {
+        showErrorToast(describeFailure(requestError, failureMessages));
+      }
+    },
   });
-  const errorMessage = error ? describeFailure(error) : undefined;
+  const errorMessage = error ? describeFailure(error, failureMessages) : undefined;
   useAnnouncement(errorMessage);
 
   function handleSettled(_result: unknown, requestError: Error | null): void {

@@ -12,6 +12,9 @@ import { listAccountStories } from '../../sync/syncQueue';
 import { Button, getChoiceFrameClass, ListRow, Notice } from '../common';
 import { RequestSheet } from './RequestSheet';
 
+const STORAGE_FAILURE_MESSAGE =
+  'Your stories couldn’t be saved to this device, so your account wasn’t deleted. Free up some space and try again.';
+
 export interface SessionSheetProps {
   account: Account;
 }
@@ -41,7 +44,7 @@ export function SignOutSheet({ account: { uid } }: SessionSheetProps): ReactElem
         <View className={getChoiceFrameClass(shouldRemoveStories)}>
           <ListRow
             title={`Remove ${formatCount(syncedCount, 'synced story', 'synced stories')} from this device`}
-            subtitle="Your account keeps the writing. Earlier versions in History are erased."
+            subtitle="Your account keeps the writing. History and any waiting AI suggestions are erased."
             selection={{ role: 'checkbox', isChecked: shouldRemoveStories }}
             onPress={() => setShouldRemoveStories(!shouldRemoveStories)}
           />
@@ -63,6 +66,7 @@ export function DeleteAccountSheet({ account }: SessionSheetProps): ReactElement
       message="Your stories are saved to this device first, and stay here. Everything on our server is then erased, and any AI requests you have left are lost. This can’t be undone."
       confirmLabel="Delete my account"
       successMessage="Account deleted. Your stories are still on this device."
+      failureMessages={{ unknown: STORAGE_FAILURE_MESSAGE }}
       onConfirm={() => deleteAccount(context, account.uid)}
     >
       <Notice

@@ -6,6 +6,7 @@ import { useSyncEngine } from '../../context/SyncEngineContext';
 import type { Story } from '../../domain/entities';
 import { useToast } from '../../hooks/useToast';
 import { disableStorySync, enableStorySync } from '../../store/actions/syncActions';
+import { isAwaitingFirstUpload } from '../../sync/syncQueue';
 import { BookCover, ListRow } from '../common';
 import { RequestSheet } from './RequestSheet';
 import { describeSyncState } from './syncLabels';
@@ -45,10 +46,13 @@ export function StorySyncRow({ story, uid }: StorySyncRowProps): ReactElement {
   }
 
   function toggleSync(): void {
-    if (isEnabled) {
-      manualSync.mutate(undefined, { onSuccess: showConfirmation });
-    } else {
+    if (!isEnabled) {
       enableStorySync(stores, story.id).catch(() => showErrorToast('Couldn’t turn on sync. Please try again.'));
+    } else if (isAwaitingFirstUpload(stores, uid, story.id)) {
+      // A cycle would upload the text that the writer is trying to keep on the device.
+      disableStorySync(stores, story.id);
+    } else {
+      manualSync.mutate(undefined, { onSuccess: showConfirmation });
     }
   }
 
