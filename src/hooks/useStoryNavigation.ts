@@ -21,7 +21,7 @@ export interface StoryNavigation {
   /** Opens the story at the question or chapter last worked on. */
   resumeStory(content: StoryContent): void;
   /** Selects a tab of the story's screen. */
-  selectTab(storyId: string, tab: StoryTab): void;
+  selectTab(storyId: string, tab: StoryTab, shapePane?: StoryState['shapePane']): void;
 }
 
 export function useStoryNavigation(): StoryNavigation {
@@ -33,11 +33,12 @@ export function useStoryNavigation(): StoryNavigation {
       const { tab, chapterId } = getStoryState(stores, storyId);
       const chapter = findResumeChapter(content, chapterId);
       updateStoryState(stores, storyId, { tab: getResumeTab(content, tab), openedAt: Date.now() });
-      navigation.navigate('Story', { storyId });
+      navigation.navigate('Story', { storyId }, { pop: true });
       if (chapter) {
         navigation.navigate('ChapterWriter', { storyId, chapterId: chapter.id });
       }
     },
-    selectTab: (storyId, tab) => updateStoryState(stores, storyId, { tab, chapterId: null }),
+    selectTab: (storyId, tab, shapePane = 'answers') =>
+      updateStoryState(stores, storyId, { tab, shapePane, chapterId: null }),
   };
 }

@@ -85,6 +85,7 @@ export function NewStoryScreen({ navigation }: RootScreenProps<'NewStory'>): Rea
           autoCapitalize="words"
           returnKeyType="done"
           error={titleState.error?.message}
+          value={titleField.value}
           onChangeText={titleField.onChange}
         />
         <SectionLabel>What kind of book?</SectionLabel>

@@ -12,7 +12,7 @@ export function ReaderScreen({ route, navigation }: RootScreenProps<'Reader'>): 
   const { selectTab } = useStoryNavigation();
 
   function openShape(): void {
-    selectTab(storyId, 'shape');
+    selectTab(storyId, 'shape', 'chapters');
     navigation.popTo('Story', { storyId });
   }
 

@@ -1,14 +1,18 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { COLUMN_CLASS, SegmentedControl } from '../components/common';
 import { AnswersPane } from '../components/shape/AnswersPane';
 import { ChaptersPane } from '../components/shape/ChaptersPane';
 import { getWrittenAnswers } from '../domain/answers';
+import { useStoryNavigation } from '../hooks/useStoryNavigation';
+import { useStoryState } from '../hooks/useStoryState';
 import type { StoryTabProps } from '../navigation/routes';
 
 export function ShapeScreen({ content }: StoryTabProps): ReactElement {
-  const [pane, setPane] = useState<'answers' | 'chapters'>('answers');
+  const { selectTab } = useStoryNavigation();
+  const pane = useStoryState(content.story.id, 'shapePane');
+  const setPane = (nextPane: typeof pane): void => selectTab(content.story.id, 'shape', nextPane);
   return (
     <>
       <View className={`pb-1 pt-4 ${COLUMN_CLASS}`}>

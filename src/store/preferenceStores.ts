@@ -16,6 +16,7 @@ const settingsSchema = z.object({
 const storyStateSchema = z.object({
   openedAt: z.number().default(0),
   tab: z.enum(STORY_TABS).nullable().default(null),
+  shapePane: z.enum(['answers', 'chapters']).default('answers'),
   questionId: z.string().nullable().default(null),
   /** The chapter last opened, while that is the writer's latest work on the story. */
   chapterId: z.string().nullable().default(null),

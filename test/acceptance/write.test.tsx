@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import type { Chapter } from '../../src/domain/entities';
 import { buildAnswer, buildChapter, buildContent, buildMoment } from '../builders';
@@ -55,6 +56,16 @@ it('keeps the same input when the keyboard opens', async () => {
   act(() => device.services.keyboard.setVisible(true));
 
   expect(screen.getByLabelText('Chapter draft') === input).toBe(true);
+});
+
+it('remounts the input with the latest text when the font scale changes', async () => {
+  await openWriter({ draft: 'We left.' });
+  typeText('Chapter draft', 'We left at dawn.');
+
+  act(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1.3 } }));
+  await advanceTime();
+
+  expect(screen.getByLabelText('Chapter draft')).toHaveProp('defaultValue', 'We left at dawn.');
 });
 
 it('updates the word count after a save', async () => {

@@ -26,7 +26,9 @@ export function TextSizeSheet(): ReactElement {
   return (
     <Sheet title="Text size" message="For your own words, as you write and read them.">
       <View className="min-h-40 justify-center rounded-card bg-background p-4">
-        <Text className={proseClass}>The kettle was always on, and the door was never locked.</Text>
+        <Text maxFontSizeMultiplier={2} className={proseClass}>
+          The kettle was always on, and the door was never locked.
+        </Text>
       </View>
       <SegmentedControl
         label="Text size"

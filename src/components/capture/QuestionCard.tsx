@@ -7,6 +7,8 @@ import { ProseEditor, type ProseEditorProps } from '../editor/ProseEditor';
 import { SaveIndicator } from '../editor/SaveIndicator';
 import { SyncNotice } from '../sync/SyncNotice';
 
+const COMPACT_PROMPT_PROPS = { variant: 'heading', numberOfLines: 3, maxFontSizeMultiplier: 1.2 } as const;
+
 export interface QuestionCardProps extends Pick<ProseEditorProps, 'createEntity' | 'autoFocus'> {
   storyId: string;
   answerId: string;
@@ -34,7 +36,7 @@ export function QuestionCard({
   return (
     <Card className="grow gap-3 px-5 py-4">
       {!isCompact && header}
-      <AppText role="heading" variant={isCompact ? 'heading' : 'title'} numberOfLines={isCompact ? 3 : undefined}>
+      <AppText role="heading" variant="title" {...(isCompact && COMPACT_PROMPT_PROPS)}>
         {prompt}
       </AppText>
       {!isCompact && (

@@ -26,5 +26,6 @@ export * from './SectionLabel';
 export * from './SegmentedControl';
 export * from './SelectionMark';
 export * from './StatsCard';
+export * from './TextColumn';
 export * from './TextField';
 export * from './WrappingRow';

@@ -34,9 +34,13 @@ export function ChapterQuestions({ content, chapterId }: ChapterQuestionsProps):
   const { showSheet } = useSheet();
 
   function openQuestion({ id: questionId, text: questionText }: Question): void {
+    // An answer whose text was deleted is reopened, so that its History can be reached.
+    const blankAnswer = content.answers.find(
+      answer => answer.questionId === questionId && answer.chapterId === chapterId,
+    );
     navigate('Answer', {
       storyId,
-      answerId: createId(),
+      answerId: blankAnswer?.id ?? createId(),
       newAnswer: { questionId, questionText, chapterId, source: 'gap' },
     });
   }

@@ -1,17 +1,26 @@
 import type { ReactElement } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { useSheet } from '../../context/SheetContext';
 import type { StoryContent } from '../../domain/entities';
 import { findResumeChapter, getResumeTab, useStoryNavigation } from '../../hooks/useStoryNavigation';
 import { useStoryState } from '../../hooks/useStoryState';
 import type { StoryTab } from '../../store/preferenceStores';
-import { AppText, Badge, BookCover, Button, Caption, Card, MenuButton, ProgressBar, WrappingRow } from '../common';
+import {
+  AppText,
+  Badge,
+  BookCover,
+  Button,
+  Caption,
+  Card,
+  MenuButton,
+  ProgressBar,
+  TextColumn,
+  WrappingRow,
+} from '../common';
 import { StoryMenuSheet } from '../story/StoryMenuSheet';
 import { StorySyncIcon } from '../sync/StorySyncIcon';
 import { useStorySummary } from './useStorySummary';
-
-const MAX_FONT_SCALE_BESIDE_COVER = 1.4;
 
 const RESUME_LABELS: Record<StoryTab, string> = {
   capture: 'Continue answering',
@@ -48,7 +57,6 @@ export function StoryCard({ content, isFeatured }: StoryCardProps): ReactElement
   const { showSheet } = useSheet();
   const { resumeStory } = useStoryNavigation();
   const { badge, details, progress } = useStorySummary(content);
-  const isStacked = useWindowDimensions().fontScale > MAX_FONT_SCALE_BESIDE_COVER;
   return (
     <Card className="">
       <Pressable
@@ -57,7 +65,7 @@ export function StoryCard({ content, isFeatured }: StoryCardProps): ReactElement
         className="flex-row flex-wrap items-center gap-4 p-4 active:opacity-70"
       >
         <BookCover kind={story.kind} title={story.title} width={isFeatured ? 96 : 56} />
-        <View className={`shrink grow gap-1 ${isStacked ? 'basis-full' : 'basis-[9rem]'}`}>
+        <TextColumn className="gap-1">
           {/* Reversed, so that a screen reader starts with the title. */}
           <View className="flex-col-reverse gap-1">
             <AppText
@@ -84,7 +92,7 @@ export function StoryCard({ content, isFeatured }: StoryCardProps): ReactElement
             <Caption className="max-w-full">{progress.label}</Caption>
             {!isFeatured && <Badge {...badge} />}
           </WrappingRow>
-        </View>
+        </TextColumn>
       </Pressable>
       {isFeatured && <ResumeButton content={content} />}
       <View className="absolute right-1.5 top-1.5">

@@ -15,8 +15,8 @@ export function useOpenResult(): (storyId: string, result: SearchResult) => void
       case 'story':
         return resumeStory(readStoryContent(stores, storyId));
       case 'moment':
-        selectTab(storyId, 'shape');
-        return navigate('Story', { storyId });
+        selectTab(storyId, 'shape', 'chapters');
+        return navigate('Story', { storyId }, { pop: true });
       case 'answer':
         return navigate('Answer', { storyId, answerId: entityId });
       case 'chapter':

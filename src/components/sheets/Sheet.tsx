@@ -5,7 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices } from '../../context/ServicesContext';
 import { SheetClosingContext, useSheet } from '../../context/SheetContext';
-import { AppText, BottomInset, IconButton } from '../common';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { AppText, BottomInset, IconButton, TextColumn } from '../common';
 
 export const SHEET_CLOSE_DURATION_MS = 160;
 
@@ -19,11 +20,18 @@ export interface SheetProps {
   children: ReactNode;
   /** Replaces `closeSheet`, for a sheet that is a navigation route. */
   onClose?(): void;
-  /** Keeps a stray tap outside the sheet from discarding typed text. */
+  /** Keeps a stray tap outside the sheet, or on Android's back button, from discarding typed text. */
   isScrimDisabled?: boolean;
 }
 
-export function Sheet({ title, message, leading, children, onClose, isScrimDisabled }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  message,
+  leading,
+  children,
+  onClose,
+  isScrimDisabled = false,
+}: SheetProps): ReactElement {
   const { screenReader } = useServices();
   const { closeSheet } = useSheet();
   const isClosing = useContext(SheetClosingContext);
@@ -32,6 +40,8 @@ export function Sheet({ title, message, leading, children, onClose, isScrimDisab
   const titleRef = useRef<Text>(null);
   const progress = useSharedValue(0);
   const handleClose = onClose ?? closeSheet;
+
+  useHardwareBack(isScrimDisabled);
 
   useEffect(() => {
     progress.set(
@@ -76,12 +86,12 @@ export function Sheet({ title, message, leading, children, onClose, isScrimDisab
               <View className="-mr-2 flex-row">
                 <View className="flex-1 flex-row flex-wrap gap-4 pl-1 pt-1.5">
                   {leading}
-                  <View className="flex-1 basis-40 gap-1">
+                  <TextColumn className="gap-1">
                     <AppText ref={titleRef} role="heading" variant="title" numberOfLines={4}>
                       {title}
                     </AppText>
                     {message !== undefined && <AppText color="mutedForeground">{message}</AppText>}
-                  </View>
+                  </TextColumn>
                 </View>
                 <IconButton icon="close" color="mutedForeground" label="Close" onPress={handleClose} />
               </View>

@@ -1,7 +1,8 @@
 import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { SheetClosingContext, type SheetController, SheetControllerProvider } from '../../context/SheetContext';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { SHEET_CLOSE_DURATION_MS } from './Sheet';
 
 interface HostState {
@@ -38,16 +39,7 @@ export function SheetHost({ children }: SheetHostProps): ReactElement {
     return () => clearTimeout(timer);
   }, [isOpen, sheet]);
 
-  useEffect(() => {
-    if (!isOpen || Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      controller.closeSheet();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [controller, isOpen]);
+  useHardwareBack(isOpen, controller.closeSheet);
 
   return (
     <SheetControllerProvider value={controller}>

@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { useSheet } from '../../context/SheetContext';
+import { SheetClosingContext, useSheet } from '../../context/SheetContext';
 import type { LineSchema } from '../../domain/inputSchemas';
 import { Button, TextField } from '../common';
 import { Sheet } from './Sheet';
@@ -30,6 +30,7 @@ export function TextPromptSheet({
   onSubmit,
 }: TextPromptSheetProps): ReactElement {
   const { closeSheet } = useSheet();
+  const isClosing = useContext(SheetClosingContext);
   const { control, handleSubmit } = useForm({
     defaultValues: { text: initialText },
     resolver: zodResolver(z.object({ text: schema })),
@@ -37,8 +38,11 @@ export function TextPromptSheet({
   const { field, fieldState } = useController({ control, name: 'text' });
 
   const submitForm = handleSubmit(({ text }) => {
-    closeSheet();
-    onSubmit(text);
+    // The Return key still works while the sheet slides away.
+    if (!isClosing) {
+      closeSheet();
+      onSubmit(text);
+    }
   });
 
   return (
@@ -49,7 +53,7 @@ export function TextPromptSheet({
         ref={field.ref}
         label={label}
         placeholder={placeholder}
-        defaultValue={initialText}
+        value={field.value}
         error={fieldState.error?.message}
         returnKeyType="done"
         submitBehavior="submit"

@@ -13,7 +13,7 @@ export function NoChaptersState({ storyId, message }: NoChaptersStateProps): Rea
   return (
     <ScreenBody>
       <EmptyState artwork="albums-outline" title="No chapters yet" message={message}>
-        <Button label="Go to Shape" onPress={() => selectTab(storyId, 'shape')} />
+        <Button label="Go to Shape" onPress={() => selectTab(storyId, 'shape', 'chapters')} />
       </EmptyState>
     </ScreenBody>
   );

@@ -34,7 +34,7 @@ function LockedDraft({ chapter }: DraftStatusProps): ReactElement {
         icon="lock-closed-outline"
         message="Unlock this story to write its chapters. Reading and exporting are always free."
       />
-      <Text selectable className={proseClass}>
+      <Text selectable maxFontSizeMultiplier={2} className={proseClass}>
         {chapter.draft}
       </Text>
     </>

@@ -30,9 +30,19 @@ function ReferenceCard({ answer, chapter, canWrite }: ReferenceCardProps): React
     <Card className="gap-1 p-4">
       <AnswerSummary isExpanded answer={answer} />
       {canWrite && (
-        <WrappingRow className="-mb-2 -ml-3 justify-between">
-          <Button variant="text" size="small" icon="add" label="Add to draft" onPress={addToDraft} />
-          {chapter.draft.includes(answer.text.trim()) && <Badge tone="success" icon="checkmark" label="In the draft" />}
+        <WrappingRow className="-mb-2 min-h-11 content-center">
+          {chapter.draft.includes(answer.text.trim()) ? (
+            <Badge tone="success" icon="checkmark" label="In the draft" />
+          ) : (
+            <Button
+              variant="text"
+              size="small"
+              icon="add"
+              label="Add to draft"
+              className="-ml-3"
+              onPress={addToDraft}
+            />
+          )}
         </WrappingRow>
       )}
     </Card>
