@@ -148,6 +148,17 @@ for (const target of CONTRACT_TARGETS) {
       expectError(await client.post('/purchases', { ...body, receipt: 'unknown' }), 422, 'purchase_invalid');
     });
 
+    test('grants the non-consumable of a deleted account to another account', async () => {
+      const body = { store: 'apple', receipt: `fake-${randomUUID()}`, productId: 'full', storyId: null };
+      const { client } = await signInDevice();
+      await client.post('/purchases', body);
+      await client.post('/account/delete');
+
+      const reply = await (await signInDevice()).client.post('/purchases', body);
+
+      expect(reply.data.account.entitlements).toEqual(['full']);
+    });
+
     test('gives both sides of a referral 5 credits, once', async () => {
       const [referrer, friend] = [await signInDevice(), await signInDevice()];
       const body = { code: referrer.account.referralCode.toLowerCase() };

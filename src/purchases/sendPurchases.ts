@@ -2,7 +2,6 @@ import { accountAPI } from '../api/accountAPI';
 import type { ApiClient } from '../api/apiClient';
 import { type ApiFailure, classifyFailure } from '../api/failures';
 import { purchasesAPI } from '../api/purchasesAPI';
-import type { Account } from '../domain/account';
 import {
   getReceiptProblem,
   hasUnsentAssignment,
@@ -11,7 +10,7 @@ import {
   rejectionCodeSchema,
 } from '../domain/purchase';
 import { markAssignmentSent, markReceiptSent, mergeRecordedPurchase } from '../domain/purchaseMerge';
-import { cacheAccountPurchases, listPurchases, savePurchases } from '../store/actions/purchaseActions';
+import { listPurchases, savePurchases, storeAccountWithPurchases } from '../store/actions/purchaseActions';
 import { getAccount, storeAccount } from '../store/actions/sessionActions';
 import type { Stores } from '../store/stores';
 
@@ -46,22 +45,17 @@ async function sendReceipt(
   }
 }
 
-function applyAccount(stores: Stores, account: Account): void {
-  storeAccount(stores, account);
-  cacheAccountPurchases(stores);
-}
-
 async function sendAssignments(stores: Stores, client: ApiClient, uid: string): Promise<void> {
   const listUnsent = (): Purchase[] => listPurchases(stores).filter(purchase => hasUnsentAssignment(purchase, uid));
   if (listUnsent().length === 0) {
     return;
   }
   // PATCH is unconditional, so first learn whether another device has used the same purchase.
-  applyAccount(stores, await accountAPI.getAccount(client));
+  storeAccountWithPurchases(stores, await accountAPI.getAccount(client));
   for (const { id, storyId } of listUnsent()) {
     const account = await purchasesAPI.assignPurchase(client, id, storyId);
     savePurchases(stores, markAssignmentSent(listPurchases(stores), id, { uid, storyId }));
-    applyAccount(stores, account);
+    storeAccountWithPurchases(stores, account);
   }
 }
 

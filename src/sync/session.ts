@@ -3,7 +3,8 @@ import type { ApiClient } from '../api/apiClient';
 import { authAPI } from '../api/authAPI';
 import type { SecretStorage, Services } from '../services/types';
 import { createId } from '../store/actions/entityActions';
-import { endSession, startSession, storeAccount } from '../store/actions/sessionActions';
+import { storeAccountWithPurchases } from '../store/actions/purchaseActions';
+import { endSession, startSession } from '../store/actions/sessionActions';
 import { removeLocalCopy, setStoryOwner } from '../store/actions/syncActions';
 import type { Stores } from '../store/stores';
 import { confirmWrites } from './confirmWrites';
@@ -66,7 +67,7 @@ export async function signOutAndRemoveStories(context: SessionContext, uid: stri
 export async function deleteAccount({ services, stores, client, engine }: SessionContext, uid: string): Promise<void> {
   await engine.runCycle();
   // The device keeps the purchases that it has seen, those made on other devices included.
-  storeAccount(stores, await accountAPI.getAccount(client));
+  storeAccountWithPurchases(stores, await accountAPI.getAccount(client));
   if (!(await confirmWrites(stores.writeQueue))) {
     throw new Error(`The stories of uid ${uid} are not stored on the device`);
   }

@@ -73,10 +73,15 @@ it('says that a paid pack is queued, and adds it when a retry succeeds', async (
   expect(await screen.findByText('23 AI requests')).toBeOnTheScreen();
 });
 
-it('shows the renewal terms and the legal links with the plan', async () => {
+it('shows the renewal terms with the plan', async () => {
   await openAiPaywall();
 
   expect(screen.getByText(/^Renews automatically at £4.99 a month/)).toBeOnTheScreen();
+});
+
+it('shows the legal links', async () => {
+  await openAiPaywall();
+
   expect(screen.getByRole('button', { name: 'Privacy policy' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Terms of use' })).toBeOnTheScreen();
 });

@@ -36,7 +36,7 @@ it('applies every change after Accept all', async () => {
   expect(getDraftField()).toHaveDisplayValue('We didn’t wave.\nShe shut the gate.');
 });
 
-it('leaves the draft as it is after Reject all, and offers to proofread again', async () => {
+it('leaves the draft as it is after Reject all', async () => {
   await launchAiApp();
   await startProofread();
 
@@ -44,6 +44,15 @@ it('leaves the draft as it is after Reject all, and offers to proofread again', 
   await pressButton('Done');
 
   expect(getDraftField()).toHaveDisplayValue(DRAFT);
+});
+
+it('offers to proofread again once every change is decided', async () => {
+  await launchAiApp();
+  await startProofread();
+
+  await pressButton('Reject all');
+  await pressButton('Done');
+
   expect(screen.getByRole('button', { name: 'Proofread' })).toBeOnTheScreen();
 });
 

@@ -33,13 +33,21 @@ describe('Account', () => {
     expect(message).toContain(services.links.storeListingUrl);
   });
 
-  it('adds 5 requests for a friend’s code, and then stops asking for one', async () => {
+  it('adds 5 requests for a friend’s code', async () => {
     await openAccount();
     await pressButton('Enter a friend’s code');
 
     await submitCode(' frnd-2345 ');
 
     expect(screen.getByText('8 AI requests')).toBeOnTheScreen();
+  });
+
+  it('stops asking for a friend’s code once one is claimed', async () => {
+    await openAccount();
+    await pressButton('Enter a friend’s code');
+
+    await submitCode('FRND2345');
+
     expect(screen.queryByRole('button', { name: 'Enter a friend’s code' })).toBeNull();
   });
 

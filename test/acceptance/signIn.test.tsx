@@ -28,13 +28,21 @@ it('keeps the token in the keychain and out of storage', async () => {
 it.each([
   ['spaces', code => ` ${code.slice(0, 3)} ${code.slice(3)}\n`],
   ['surrounding text', code => `Valid for 10 minutes: ${code}`],
-])('accepts a code pasted with %s, and offers a new account the referral step', async (_name, formatCode) => {
+])('accepts a code pasted with %s', async (_name, formatCode) => {
   const { api } = await openSignIn();
   await requestCode();
 
   await enterCode(formatCode(api.getLastSignInCode()));
 
-  expect(screen.getByRole('button', { name: 'Not now' })).toBeOnTheScreen();
+  expect(screen.getByText('Signed in')).toBeOnTheScreen();
+});
+
+it('offers a new account the referral step', async () => {
+  const device = await openSignIn();
+
+  await submitSignIn(device);
+
+  expect(screen.getByText('Did a friend invite you?')).toBeOnTheScreen();
 });
 
 it('skips the referral step when AI help is hidden', async () => {

@@ -65,16 +65,22 @@ describe('schedule', () => {
     expect(await getServerDraft(device)).toMatch(/^Second 1[01]$/);
   });
 
-  it('pushes on leaving the app, and does not poll in the background', async () => {
+  it('pushes on leaving the app', async () => {
     const device = await openSyncedChapter();
     typeText('Chapter draft', 'We ran.');
 
     await setAppState('background');
     await advanceTime();
-    expect(await getServerDraft(device)).toBe('We ran.');
 
-    device.sendRequest.mockClear();
+    expect(await getServerDraft(device)).toBe('We ran.');
+  });
+
+  it('does not poll in the background', async () => {
+    const device = await openSyncedChapter();
+
+    await setAppState('background');
     await advanceTime(60_000);
+
     expect(device.sendRequest).not.toHaveBeenCalled();
   });
 
@@ -169,19 +175,31 @@ it('names the limit that keeps a long draft from syncing', async () => {
   expect(screen.getByText(/not synced.*200,000 characters/)).toBeOnTheScreen();
 });
 
-it('shows one toast for repeated timeouts and keeps the change queued', async () => {
-  const device = await openSyncedChapter();
-  device.sendRequest.mockRejectedValue(createNetworkError(AxiosError.ECONNABORTED));
-  typeText('Chapter draft', 'We ran.');
-  await advanceTime(2_300);
-  await advanceTime(50_000);
+describe('repeated timeouts', () => {
+  async function typeDuringTimeouts() {
+    const device = await openSyncedChapter();
+    device.sendRequest.mockRejectedValue(createNetworkError(AxiosError.ECONNABORTED));
+    typeText('Chapter draft', 'We ran.');
+    await advanceTime(2_300);
+    await advanceTime(50_000);
+    return device;
+  }
 
-  const announcements = device.services.screenReader.announceMessage.mock.calls.flat();
-  expect(announcements.filter(message => message.includes('request failed'))).toHaveLength(1);
+  it('show one toast', async () => {
+    const { services } = await typeDuringTimeouts();
 
-  device.sendRequest.mockImplementation(device.api.adapter);
-  await advanceTime(60_000);
-  expect(await getServerDraft(device)).toBe('We ran.');
+    const announcements = services.screenReader.announceMessage.mock.calls.flat();
+    expect(announcements.filter(message => message.includes('request failed'))).toHaveLength(1);
+  });
+
+  it('leave the change queued', async () => {
+    const device = await typeDuringTimeouts();
+
+    device.sendRequest.mockImplementation(device.api.adapter);
+    await advanceTime(60_000);
+
+    expect(await getServerDraft(device)).toBe('We ran.');
+  });
 });
 
 it('saves the editor’s text and asks for sign-in after a 401', async () => {

@@ -34,13 +34,18 @@ it.each([
   expect(deviceB.getText(chapter.id)).toBe('We ran.');
 });
 
-it('revokes the token and removes it from the keychain on sign-out', async () => {
+it('revokes the token on sign-out', async () => {
   const token = await deviceA.services.secretStorage.getSecret('sessionToken');
 
   await signOut(deviceA);
   await jest.advanceTimersByTimeAsync(0);
 
   expect(api.state.sessionsByToken.has(token)).toBe(false);
+});
+
+it('removes the token from the keychain on sign-out', async () => {
+  await signOut(deviceA);
+
   expect(await deviceA.services.secretStorage.getSecret('sessionToken')).toBeNull();
 });
 

@@ -1,12 +1,13 @@
 import { v4 as createUuid } from 'uuid';
 
 import type { ApiSchemas } from '../../../src/api/types';
+import { isConsumable } from '../../../src/domain/purchase';
+import { REFERRAL_CREDITS } from '../../../src/domain/referralCode';
 import { createApiError, type FakeRequest, type FakeRoutes } from './routing';
 import type { FakeState, FakeUser } from './state';
 
 const CODE_LIFETIME_MS = 10 * 60_000;
 const MAX_ATTEMPT_COUNT = 5;
-const REFERRAL_CREDITS = 5;
 
 function generateCode(alphabet: string, length: number): string {
   return Array.from({ length }, () => alphabet[Math.floor(Math.random() * alphabet.length)]).join('');
@@ -77,6 +78,10 @@ export const accountRoutes: FakeRoutes = {
   'GET /account': ({ session }) => session.user.account,
 
   'POST /account/delete': ({ state, session: { user } }) => {
+    const releasedIds = user.account.purchases
+      .filter(({ productId }) => !isConsumable(productId))
+      .map(({ purchaseId }) => purchaseId);
+    state.purchaseIdsByReceipt = new Map([...state.purchaseIdsByReceipt].filter(([, id]) => !releasedIds.includes(id)));
     state.usersByEmail.delete(user.email);
     state.sessionsByToken = new Map([...state.sessionsByToken].filter(([, session]) => session.user !== user));
   },

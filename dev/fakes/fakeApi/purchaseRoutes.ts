@@ -2,9 +2,8 @@ import { addMonths } from 'date-fns/addMonths';
 import { v4 as createUuid } from 'uuid';
 
 import type { ApiSchemas } from '../../../src/api/types';
+import { isAiPack, isAssignable } from '../../../src/domain/purchase';
 import { createApiError, type FakeRequest, type FakeRoutes } from './routing';
-
-const ASSIGNABLE_PRODUCT_IDS: ApiSchemas['ProductId'][] = ['finish_first', 'story_slot'];
 
 function grantPurchase(account: ApiSchemas['Account'], purchase: ApiSchemas['Purchase']): void {
   const { productId } = purchase;
@@ -12,7 +11,7 @@ function grantPurchase(account: ApiSchemas['Account'], purchase: ApiSchemas['Pur
   if (productId === 'ai_monthly') {
     const planRenewsAt = addMonths(Date.now(), 1).toISOString();
     Object.assign(account, { planActive: true, planCredits: 100, planRenewsAt });
-  } else if (productId === 'ai_pack_20' || productId === 'ai_pack_100') {
+  } else if (isAiPack(productId)) {
     account.packCredits += productId === 'ai_pack_20' ? 20 : 100;
   } else if (productId === 'story_slot') {
     const slotCount = account.purchases.filter(other => other.productId === productId).length;
@@ -34,9 +33,8 @@ export const purchaseRoutes: FakeRoutes = {
     }
     const purchaseId = state.purchaseIdsByReceipt.get(receipt) ?? createUuid();
     if (!state.purchaseIdsByReceipt.has(receipt)) {
-      const isAssignable = ASSIGNABLE_PRODUCT_IDS.includes(productId);
       state.purchaseIdsByReceipt.set(receipt, purchaseId);
-      grantPurchase(account, { purchaseId, productId, storyId: isAssignable ? storyId : null });
+      grantPurchase(account, { purchaseId, productId, storyId: isAssignable(productId) ? storyId : null });
     } else if (!account.purchases.some(purchase => purchase.purchaseId === purchaseId)) {
       throw createApiError(409, 'purchase_owned_by_another_account');
     }
@@ -49,7 +47,7 @@ export const purchaseRoutes: FakeRoutes = {
     if (!purchase) {
       throw createApiError(404, 'not_found');
     }
-    if (!ASSIGNABLE_PRODUCT_IDS.includes(purchase.productId)) {
+    if (!isAssignable(purchase.productId)) {
       throw createApiError(422, 'purchase_not_assignable');
     }
     purchase.storyId = body.storyId;

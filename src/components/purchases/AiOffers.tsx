@@ -1,20 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { useServices } from '../../context/ServicesContext';
 import { AI_PRODUCT_IDS } from '../../domain/products';
 import { isAiPack, isAiProduct } from '../../domain/purchase';
 import { useAccount } from '../../hooks/useAccount';
-import { useOpenLink } from '../../hooks/useOpenLink';
 import { useOwnership } from '../../hooks/useStoryAccess';
 import { Button, Notice } from '../common';
+import { ManagePlanButton } from './ManagePlanButton';
 import { ProductOffers } from './ProductOffers';
 import { ReceiptNotices } from './ReceiptNotices';
 
 export function AiOffers(): ReactElement {
   const { navigate } = useNavigation();
-  const { links } = useServices();
-  const openLink = useOpenLink();
   const account = useAccount();
   const { purchases } = useOwnership();
   const [arePricesShown, setArePricesShown] = useState(false);
@@ -40,12 +37,7 @@ export function AiOffers(): ReactElement {
           tone="success"
           message="You’re on the monthly plan. A pack adds extra requests."
         >
-          <Button
-            variant="text"
-            size="small"
-            label="Manage your plan"
-            onPress={() => openLink(links.manageSubscriptionUrl)}
-          />
+          <ManagePlanButton />
         </Notice>
       )}
       <ReceiptNotices purchases={purchases.filter(({ productId }) => isAiProduct(productId))} />

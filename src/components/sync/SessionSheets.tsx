@@ -1,15 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { useServices } from '../../context/ServicesContext';
 import type { Account } from '../../domain/account';
 import { formatCount } from '../../domain/format';
 import { useLibrary } from '../../hooks/useLibrary';
-import { useOpenLink } from '../../hooks/useOpenLink';
 import { useSessionContext } from '../../hooks/useSessionContext';
 import { deleteAccount, listFullySyncedStoryIds, signOut, signOutAndRemoveStories } from '../../sync/session';
 import { listAccountStories } from '../../sync/syncQueue';
-import { Button, getChoiceFrameClass, ListRow, Notice } from '../common';
+import { getChoiceFrameClass, ListRow, Notice } from '../common';
+import { ManagePlanButton } from '../purchases/ManagePlanButton';
 import { RequestSheet } from './RequestSheet';
 
 const STORAGE_FAILURE_MESSAGE =
@@ -56,8 +55,6 @@ export function SignOutSheet({ account: { uid } }: SessionSheetProps): ReactElem
 
 export function DeleteAccountSheet({ account }: SessionSheetProps): ReactElement {
   const context = useSessionContext();
-  const { links } = useServices();
-  const openLink = useOpenLink();
 
   return (
     <RequestSheet
@@ -74,14 +71,7 @@ export function DeleteAccountSheet({ account }: SessionSheetProps): ReactElement
         icon="card-outline"
         message="This doesn’t stop a monthly AI plan. If you have one, cancel it in your phone’s app store."
       >
-        {account.planActive && (
-          <Button
-            variant="text"
-            size="small"
-            label="Manage my plan"
-            onPress={() => openLink(links.manageSubscriptionUrl)}
-          />
-        )}
+        {account.planActive && <ManagePlanButton />}
       </Notice>
     </RequestSheet>
   );

@@ -1,17 +1,9 @@
 import { Platform } from 'react-native';
 
 import { PRODUCT_IDS, type ProductId } from '../../domain/products';
+import { isConsumable } from '../../domain/purchase';
 import type { Billing, PurchaseResult, StoreTransaction } from '../billing';
 import type { NativeTransaction, Spec } from './specs/NativeStoreBilling';
-
-const PRODUCT_TYPES: Record<ProductId, 'nonConsumable' | 'consumable' | 'subscription'> = {
-  finish_first: 'nonConsumable',
-  story_slot: 'consumable',
-  full: 'nonConsumable',
-  ai_monthly: 'subscription',
-  ai_pack_20: 'consumable',
-  ai_pack_100: 'consumable',
-};
 
 type ErrorReason = 'cancelled' | 'unavailable' | 'refused' | 'alreadyOwned' | 'notOwned' | 'unknown';
 
@@ -49,11 +41,7 @@ async function ignoreError(reason: ErrorReason, operation: Promise<void>): Promi
 }
 
 function isSubscription(productId: ProductId): boolean {
-  return PRODUCT_TYPES[productId] === 'subscription';
-}
-
-function isConsumable(productId: ProductId): boolean {
-  return PRODUCT_TYPES[productId] === 'consumable';
+  return productId === 'ai_monthly';
 }
 
 /** The store account may own a product that only a newer version of the app sells. */
@@ -61,7 +49,10 @@ function hasKnownProductId<T extends { productId: string }>(item: T): item is T 
   return PRODUCT_IDS.some(productId => productId === item.productId);
 }
 
-function toStoreTransaction(productId: ProductId, { receipt, isAcknowledged }: NativeTransaction): StoreTransaction {
+function convertToStoreTransaction(
+  productId: ProductId,
+  { receipt, isAcknowledged }: NativeTransaction,
+): StoreTransaction {
   return {
     store: Platform.OS === 'ios' ? 'apple' : 'google',
     productId,
@@ -71,17 +62,17 @@ function toStoreTransaction(productId: ProductId, { receipt, isAcknowledged }: N
   };
 }
 
-function toPurchaseResult(productId: ProductId, transaction: NativeTransaction | null): PurchaseResult {
+function convertToPurchaseResult(productId: ProductId, transaction: NativeTransaction | null): PurchaseResult {
   if (!transaction || transaction.state === 'pending') {
     return { status: 'pending' };
   }
   if (transaction.state === 'purchased') {
-    return { status: 'success', transaction: toStoreTransaction(productId, transaction) };
+    return { status: 'success', transaction: convertToStoreTransaction(productId, transaction) };
   }
   return { status: 'failed', reason: 'unknown' };
 }
 
-function toErrorResult(error: unknown): PurchaseResult {
+function convertToErrorResult(error: unknown): PurchaseResult {
   const reason = getErrorReason(error);
   if (reason === 'cancelled') {
     return { status: 'cancelled' };
@@ -118,7 +109,7 @@ async function listTransactions(nativeModule: Spec): Promise<StoreTransaction[]>
 
   return transactions
     .filter(transaction => transaction.state === 'purchased')
-    .map(transaction => toStoreTransaction(transaction.productId, transaction));
+    .map(transaction => convertToStoreTransaction(transaction.productId, transaction));
 }
 
 export function createStoreBilling(nativeModule: Spec): Billing {
@@ -147,9 +138,9 @@ export function createStoreBilling(nativeModule: Spec): Billing {
       }
       isPurchaseInProgress = true;
       try {
-        return toPurchaseResult(productId, await purchaseOrFindTransaction(nativeModule, productId));
+        return convertToPurchaseResult(productId, await purchaseOrFindTransaction(nativeModule, productId));
       } catch (error) {
-        return toErrorResult(error);
+        return convertToErrorResult(error);
       } finally {
         isPurchaseInProgress = false;
       }

@@ -1,3 +1,4 @@
+import type { Account } from '../../domain/account';
 import { isAssignable, type Purchase, purchaseSchema } from '../../domain/purchase';
 import { mergeAccountPurchases, mergeStorePurchase } from '../../domain/purchaseMerge';
 import {
@@ -11,7 +12,7 @@ import { isBlank } from '../../domain/text';
 import type { StoreTransaction } from '../../services/billing';
 import type { Stores } from '../stores';
 import { createId } from './entityActions';
-import { getAccount } from './sessionActions';
+import { getAccount, storeAccount } from './sessionActions';
 import { getStoryState, updateStoryState } from './storyActions';
 
 export function listPurchases({ purchases }: Stores): Purchase[] {
@@ -44,6 +45,11 @@ export function cacheAccountPurchases(stores: Stores): void {
   }
 }
 
+export function storeAccountWithPurchases(stores: Stores, account: Account): void {
+  storeAccount(stores, account);
+  cacheAccountPurchases(stores);
+}
+
 /** Stores the receipt of `transaction`, assigned to the story it was bought for if that is still locked. */
 export function saveTransaction(stores: Stores, { store, productId, receipt }: StoreTransaction): void {
   const requestedStoryId = stores.purchaseRequests.getRow(productId)?.storyId;
@@ -63,7 +69,8 @@ export function assignPurchase({ purchases }: Stores, purchase: Purchase, storyI
   purchases.setRow(purchase.id, { ...purchase, storyId });
 }
 
-function reassignPurchases(stores: Stores, oldStoryId: string, newStoryId: string | null): void {
+/** Makes a story's purchase follow it to a new id. A null `newStoryId` releases it. */
+export function movePurchase(stores: Stores, oldStoryId: string, newStoryId: string | null): void {
   readOwnership(stores)
     .purchases.filter(({ storyId }) => storyId === oldStoryId)
     .forEach(purchase => assignPurchase(stores, purchase, newStoryId));
@@ -105,11 +112,6 @@ export function releaseUnusedPurchase(stores: Stores, storyId: string): void {
     return;
   }
   if (records.chapters.every(({ entity }) => isBlank(entity.draft) && !stores.history.hasVersions(entity.id))) {
-    reassignPurchases(stores, storyId, null);
+    movePurchase(stores, storyId, null);
   }
-}
-
-/** Makes a story's purchase follow it to a new id. */
-export function movePurchase(stores: Stores, oldStoryId: string, newStoryId: string): void {
-  reassignPurchases(stores, oldStoryId, newStoryId);
 }
