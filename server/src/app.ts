@@ -11,6 +11,7 @@ import { createAuthRouter } from './auth/routes';
 import type { Database } from './db/database';
 import { createExportRouter } from './export/routes';
 import { createHealthRouter } from './health/routes';
+import { MAX_SYNC_REQUEST_BYTES } from './limits';
 import { requireSession } from './middleware/authenticate';
 import { handleErrors, rejectUnknownRoute } from './middleware/handleErrors';
 import { logRequests } from './middleware/logRequests';
@@ -21,7 +22,6 @@ import type { RateLimiter } from './rateLimits/rateLimiter';
 import { createReferralRouter } from './referrals/routes';
 import { createRemoteConfigRouter } from './remoteConfig/routes';
 import type { RemoteConfig } from './remoteConfig/schemas';
-import { MAX_SYNC_REQUEST_BYTES } from './sync/limits';
 import { createSyncRouter } from './sync/routes';
 
 export interface AppDependencies {

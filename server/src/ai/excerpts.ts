@@ -1,6 +1,6 @@
+import { MAX_AI_INPUT_WORDS } from '../limits';
 import { countWords } from './countWords';
 
-const MAX_INPUT_WORDS = 30_000;
 // Bounds the model's cost for text that has few word separators.
 const MAX_INPUT_LENGTH = 400_000;
 const EXCERPT_MARKER = ' […]';
@@ -47,7 +47,7 @@ export function createExcerpter(texts: string[]): Excerpter {
   const lengths = texts.map(text => text.length);
   const lengthLimit = computeSizeLimit(lengths, MAX_INPUT_LENGTH);
   const wordCounts = texts.map(text => countWords(text.slice(0, lengthLimit)));
-  const wordLimit = computeSizeLimit(wordCounts, MAX_INPUT_WORDS);
+  const wordLimit = computeSizeLimit(wordCounts, MAX_AI_INPUT_WORDS);
 
   return {
     wasExcerpted: Number.isFinite(lengthLimit) || Number.isFinite(wordLimit),

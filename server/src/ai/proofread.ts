@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { ApiError } from '../errors';
+import { MAX_PROOFREAD_WORDS } from '../limits';
 import { locateCorrections } from './corrections';
 import { countWords } from './countWords';
 import type { ModelContext } from './languageModel';
@@ -8,7 +9,6 @@ import { splitIntoChunks, type Passage } from './passages';
 import { queryModel } from './queryModel';
 import type { BookKind, Correction, ProofreadRequest, ProofreadResult } from './schemas';
 
-const MAX_WORD_COUNT = 8_000;
 // Bounds the number of chunks for text that has few word separators.
 const MAX_TEXT_LENGTH = 100_000;
 
@@ -25,8 +25,11 @@ const proofreadOutputSchema = z.object({
 });
 
 export function assertProofreadLimits({ text }: ProofreadRequest): void {
-  if (text.length > MAX_TEXT_LENGTH || countWords(text) > MAX_WORD_COUNT) {
-    throw new ApiError('chapter_too_long', `text exceeds ${MAX_WORD_COUNT} words or ${MAX_TEXT_LENGTH} characters`);
+  if (text.length > MAX_TEXT_LENGTH || countWords(text) > MAX_PROOFREAD_WORDS) {
+    throw new ApiError(
+      'chapter_too_long',
+      `text exceeds ${MAX_PROOFREAD_WORDS} words or ${MAX_TEXT_LENGTH} characters`,
+    );
   }
 }
 

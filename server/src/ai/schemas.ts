@@ -2,10 +2,7 @@ import { z } from 'zod';
 
 import { accountSchema } from '../accounts/schemas';
 import { bookKindSchema, uuidSchema } from '../http/schemas';
-
-const MAX_CHAPTER_COUNT = 500;
-const MAX_ANSWER_COUNT = 5_000;
-const MAX_MOMENT_COUNT = 5_000;
+import { MAX_ENTITIES_PER_STORY } from '../limits';
 
 // Entity ids are only matched with each other and returned as sent, so their format is free.
 const idListSchema = z.array(z.string());
@@ -13,13 +10,15 @@ const idListSchema = z.array(z.string());
 const aiRequestSchema = z.object({ requestId: uuidSchema, storyId: uuidSchema, kind: bookKindSchema });
 
 const storyShape = {
-  answers: z.array(z.object({ id: z.string(), question: z.string(), text: z.string() })).max(MAX_ANSWER_COUNT),
+  answers: z
+    .array(z.object({ id: z.string(), question: z.string(), text: z.string() }))
+    .max(MAX_ENTITIES_PER_STORY.answer),
   moments: z
     .array(z.object({ id: z.string(), title: z.string(), answerIds: idListSchema, chapterId: z.string().nullable() }))
-    .max(MAX_MOMENT_COUNT),
+    .max(MAX_ENTITIES_PER_STORY.moment),
   chapters: z
     .array(z.object({ id: z.string(), title: z.string(), answerIds: idListSchema, draft: z.string().optional() }))
-    .max(MAX_CHAPTER_COUNT),
+    .max(MAX_ENTITIES_PER_STORY.chapter),
 };
 
 export const storyRequestSchema = aiRequestSchema.extend(storyShape).meta({ id: 'AiStoryRequest' });

@@ -1,14 +1,13 @@
 import { z } from 'zod';
 
+import { MAX_MOMENT_TITLE_LENGTH, MAX_QUESTION_LENGTH, MAX_TITLE_LENGTH } from '../limits';
 import type { ModelContext } from './languageModel';
 import { prepareStory } from './modelStory';
 import { MAX_GAPS, MAX_QUESTIONS, MAX_SUGGESTED_CHAPTERS } from './prompts';
 import { queryModel } from './queryModel';
 import type { GapsResult, QuestionsRequest, QuestionsResult, StoryRequest, StructureResult } from './schemas';
 
-const MAX_TITLE_LENGTH = 120;
-const MAX_MOMENT_TITLE_LENGTH = 200;
-const MAX_SENTENCE_LENGTH = 500;
+const MAX_DESCRIPTION_LENGTH = 500;
 
 const structureOutputSchema = z.object({
   chapters: z.array(
@@ -61,8 +60,8 @@ export async function findGaps(context: ModelContext, request: StoryRequest): Pr
   const isNewQuestion = createDuplicateFilter(request.answers.map(answer => answer.question));
   const gaps = output.gaps.flatMap(gap => {
     const chapterId = gap.chapterId === null ? null : chapterAliases.getIds([gap.chapterId])[0];
-    const description = parseLine(gap.description, MAX_SENTENCE_LENGTH);
-    const question = parseLine(gap.question, MAX_SENTENCE_LENGTH);
+    const description = parseLine(gap.description, MAX_DESCRIPTION_LENGTH);
+    const question = parseLine(gap.question, MAX_QUESTION_LENGTH);
     if (chapterId === undefined || !description || !question) {
       return [];
     }
@@ -77,7 +76,7 @@ export async function suggestQuestions(context: ModelContext, request: Questions
   const output = await queryModel(context, request.kind, { type: 'suggestQuestions', input }, questionsOutputSchema);
 
   const questions = output.questions
-    .flatMap(question => parseLine(question, MAX_SENTENCE_LENGTH) ?? [])
+    .flatMap(question => parseLine(question, MAX_QUESTION_LENGTH) ?? [])
     .filter(createDuplicateFilter(request.answers.map(answer => answer.question)));
   return { questions: questions.slice(0, MAX_QUESTIONS), wasExcerpted };
 }

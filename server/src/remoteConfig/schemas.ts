@@ -1,20 +1,9 @@
 import { z } from 'zod';
 
 import { bookKindSchema } from '../http/schemas';
+import { MAX_MOMENT_TITLE_LENGTH, MAX_QUESTION_LENGTH } from '../limits';
 import { bankKeySchema } from '../sync/entitySchemas';
-import { MAX_MOMENT_TITLE_LENGTH, MAX_QUESTION_LENGTH } from '../sync/limits';
-
-const facetSchema = z.enum([
-  'setting',
-  'people',
-  'event',
-  'dialogue',
-  'senses',
-  'feeling',
-  'stakes',
-  'aftermath',
-  'reflection',
-]);
+import { FACETS } from './facets';
 
 // The objects are strict, so that a misspelt key in the operator's file is an error.
 // `text` is copied into answers and `label` into moment titles, so each has that field's sync limit.
@@ -26,7 +15,7 @@ const questionSchema = z
     text: z.string().trim().min(1).max(MAX_QUESTION_LENGTH),
     hint: z.string().trim().max(MAX_QUESTION_LENGTH),
     label: z.string().trim().min(1).max(MAX_MOMENT_TITLE_LENGTH),
-    tags: z.tuple([bankKeySchema, facetSchema]).describe('The theme, then the facet'),
+    tags: z.tuple([bankKeySchema, z.enum(FACETS)]).describe('The theme, then the facet'),
     order: z.int32(),
     isSensitive: z.boolean().optional(),
     isRepeatable: z.boolean().optional(),

@@ -7,7 +7,7 @@ import {
   MAX_QUESTION_LENGTH,
   MAX_SYNCED_TEXT_LENGTH,
   MAX_TITLE_LENGTH,
-} from './limits';
+} from '../limits';
 import type { RejectionCode } from './rejectionCodes';
 
 const MAX_TIMESTAMP_LENGTH = 40;

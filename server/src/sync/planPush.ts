@@ -1,4 +1,4 @@
-import { MAX_ACCOUNT_BYTES, MAX_ENTITIES_PER_STORY } from './limits';
+import { MAX_ACCOUNT_BYTES, MAX_ENTITIES_PER_STORY } from '../limits';
 import { isCountedInStory, measureEntityBytes } from './records';
 import type { EntityType, RejectedChange, SyncChange } from './schemas';
 import type { RecordMetadata, RecordWrite } from './tables';

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { integerStringSchema, uuidSchema } from '../http/schemas';
+import { MAX_SYNC_REQUEST_CHANGES } from '../limits';
 import { answerSchema, chapterSchema, momentSchema, storySchema } from './entitySchemas';
-import { MAX_SYNC_REQUEST_CHANGES } from './limits';
 import { rejectionCodeSchema } from './rejectionCodes';
 
 const entityTypeSchema = z.enum(['story', 'answer', 'moment', 'chapter']).meta({ id: 'EntityType' });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { ApiError } from '../errors';
-import { MAX_SYNC_REQUEST_CHANGES } from './limits';
+import { MAX_SYNC_REQUEST_CHANGES } from '../limits';
 import { rejectionCodeSchema } from './rejectionCodes';
 import { syncChangeSchema, type RejectedChange, type SyncChange } from './schemas';
 

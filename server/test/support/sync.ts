@@ -1,4 +1,4 @@
-import { MAX_SYNC_REQUEST_CHANGES } from '../../src/sync/limits';
+import { MAX_SYNC_REQUEST_CHANGES } from '../../src/limits';
 
 const ENTITY_TYPE_BY_FIELD = { kind: 'story', source: 'answer', answerIds: 'moment', draft: 'chapter' };
 

@@ -1,4 +1,4 @@
-// The app's src/constants/limits.ts holds the same values.
+// The app's test/serverParity.test.ts compares these with the app's limits, so this module must import nothing.
 export const MAX_TITLE_LENGTH = 120;
 export const MAX_MOMENT_TITLE_LENGTH = 200;
 export const MAX_NAME_LENGTH = 120;
@@ -8,3 +8,5 @@ export const MAX_SYNCED_TEXT_LENGTH = 200_000;
 export const MAX_SYNC_REQUEST_CHANGES = 200;
 export const MAX_SYNC_REQUEST_BYTES = 4_000_000;
 export const MAX_ACCOUNT_BYTES = 50_000_000;
+export const MAX_PROOFREAD_WORDS = 8_000;
+export const MAX_AI_INPUT_WORDS = 30_000;
