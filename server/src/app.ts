@@ -1,4 +1,3 @@
-import compression from 'compression';
 import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
@@ -15,7 +14,6 @@ import { MAX_SYNC_REQUEST_BYTES } from './limits';
 import { requireSession } from './middleware/authenticate';
 import { handleErrors, rejectUnknownRoute } from './middleware/handleErrors';
 import { logRequests } from './middleware/logRequests';
-import { parseJsonBody } from './middleware/parseJsonBody';
 import { createPurchaseRouter } from './purchases/routes';
 import type { PurchaseVerifier } from './purchases/verifier';
 import type { RateLimiter } from './rateLimits/rateLimiter';
@@ -47,12 +45,12 @@ export function createApp(dependencies: AppDependencies): Express {
   const app = express();
   app.set('trust proxy', trustedProxyCount);
   app.set('etag', false);
-  app.use(logRequests(logger), helmet(), disableCaching, compression());
+  app.use(logRequests(logger), helmet(), disableCaching);
 
   app.use(createHealthRouter(dependencies), createRemoteConfigRouter(dependencies), createAuthRouter(dependencies));
 
   // Authentication comes first, so that no anonymous client has a large body parsed.
-  app.use(requireSession(database), parseJsonBody(MAX_SYNC_REQUEST_BYTES));
+  app.use(requireSession(database), express.json({ limit: MAX_SYNC_REQUEST_BYTES }));
   app.use(
     createSyncRouter(dependencies),
     createAccountRouter(dependencies),

@@ -1,8 +1,7 @@
-import { Router } from 'express';
+import express, { Router } from 'express';
 
 import { parseRequest, type RouteDefinition, type RouteResponse } from '../http/route';
 import { requireSession } from '../middleware/authenticate';
-import { parseJsonBody } from '../middleware/parseJsonBody';
 import { getClientNetwork } from '../rateLimits/getClientNetwork';
 import { codeRequestSchema, sessionRequestSchema, sessionResponseSchema } from './schemas';
 import { requestSignInCode, signIn, type AuthDependencies } from './service';
@@ -41,7 +40,7 @@ export const authRoutes = [requestCodeRoute, createSessionRoute, deleteSessionRo
 export function createAuthRouter(dependencies: AuthDependencies): Router {
   const { database, rateLimiter } = dependencies;
   const router = Router();
-  const parseBody = parseJsonBody(MAX_BODY_BYTES);
+  const parseBody = express.json({ limit: MAX_BODY_BYTES });
 
   router.post(requestCodeRoute.path, parseBody, async (request, response) => {
     const { email } = parseRequest(requestCodeRoute.requestSchema, request.body);

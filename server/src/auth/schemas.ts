@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { accountSchema } from '../accounts/schemas';
+import { sanitizedStringSchema } from '../http/schemas';
 
 const MAX_DEVICE_ID_LENGTH = 100;
 
@@ -15,7 +16,7 @@ export const sessionRequestSchema = z
       .string()
       .overwrite(code => code.normalize('NFKC').replace(/\D/g, ''))
       .describe('Six digits; other characters are ignored'),
-    deviceId: z.string().min(1).max(MAX_DEVICE_ID_LENGTH),
+    deviceId: sanitizedStringSchema.min(1).max(MAX_DEVICE_ID_LENGTH),
   })
   .meta({ id: 'SessionRequest' });
 

@@ -1,5 +1,6 @@
 import { pipeline } from 'node:stream/promises';
 
+import compression from 'compression';
 import { Router } from 'express';
 import { z } from 'zod';
 
@@ -41,7 +42,7 @@ export function createExportRouter({
 }): Router {
   const router = Router();
 
-  router.get(exportRoute.path, async (request, response) => {
+  router.get(exportRoute.path, compression(), async (request, response) => {
     await rateLimiter.consume('exportByAccount', request.session.uid);
     const stories = await listStories(database, request.session.uid);
     await pipeline(streamBackup(database, stories), response.attachment('quillstep-backup.json'));

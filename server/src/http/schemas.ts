@@ -3,6 +3,9 @@ import { z } from 'zod';
 /** Lower-cased because PostgreSQL returns UUIDs in lower case. */
 export const uuidSchema = z.guid().toLowerCase();
 
+/** For a string that becomes a query parameter, in which PostgreSQL refuses U+0000. */
+export const sanitizedStringSchema = z.string().overwrite(value => value.replaceAll('\0', '').toWellFormed());
+
 /** `z.coerce.number()` would read an empty string as 0. */
 export const integerStringSchema = z
   .string()

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { accountSchema, productIdSchema } from '../accounts/schemas';
-import { uuidSchema } from '../http/schemas';
+import { sanitizedStringSchema, uuidSchema } from '../http/schemas';
 
 const MAX_RECEIPT_LENGTH = 4_096;
 
@@ -9,8 +9,7 @@ export const recordPurchaseRequestSchema = z
   .object({
     store: z.enum(['apple', 'google']),
     productId: productIdSchema,
-    receipt: z
-      .string()
+    receipt: sanitizedStringSchema
       .min(1)
       .max(MAX_RECEIPT_LENGTH)
       .meta({ description: 'The App Store transaction id or the Google Play purchase token' }),

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { sanitizedStringSchema } from '../http/schemas';
+
 const MAX_INPUT_LENGTH = 100;
 const IGNORED_CHARACTER_PATTERN = /[\s\p{Dash}\p{Format}]/gu;
 
@@ -9,8 +11,7 @@ function normalizeReferralCode(code: string): string {
 
 export const claimReferralRequestSchema = z
   .object({
-    code: z
-      .string()
+    code: sanitizedStringSchema
       .max(MAX_INPUT_LENGTH)
       .overwrite(normalizeReferralCode)
       .meta({ description: 'Case, spaces and hyphens are ignored' }),

@@ -44,7 +44,8 @@ export function planPush(changes: SyncChange[], state: StoredState): PushPlan {
     const byteCount = measureEntityBytes(entity);
     const byteDelta = byteCount - (stored?.byteCount ?? 0);
     const countDelta = getCountDelta(change, stored);
-    const entityCount = (entityCounts.get(getCountKey(change)) ?? 0) + countDelta;
+    const countKey = getCountKey(change);
+    const entityCount = (entityCounts.get(countKey) ?? 0) + countDelta;
 
     if (metadataById.get(storyId)?.removalReason) {
       plan.rejectedChanges.push({ entityId, code: 'story_removed' });
@@ -59,7 +60,7 @@ export function planPush(changes: SyncChange[], state: StoredState): PushPlan {
     } else {
       plan.syncCounter += 1;
       plan.syncedBytes += byteDelta;
-      entityCounts.set(getCountKey(change), entityCount);
+      entityCounts.set(countKey, entityCount);
       plan.writes.push({
         entityType,
         entityId,

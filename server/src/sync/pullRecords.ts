@@ -30,14 +30,13 @@ async function getPage(database: Database, uid: string, since: number): Promise<
 }
 
 export async function pullRecords(database: Database, session: Session, since: number): Promise<PullResponse> {
-  const { syncCounter } = session.totals;
-  const rows = since < syncCounter ? await getPage(database, session.uid, since) : [];
+  const rows = await getPage(database, session.uid, since);
   const cursor = rows.at(-1)?.version ?? since;
   return {
     epoch: session.syncEpoch,
     records: rows.map(row => convertToSyncRecord(row, session.deviceId)),
     cursor,
     // A record is only ever replaced by a newer one, so one at or above `syncCounter` always exists.
-    hasMore: cursor < syncCounter,
+    hasMore: cursor < session.totals.syncCounter,
   };
 }

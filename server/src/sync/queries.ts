@@ -71,15 +71,30 @@ export async function writeRecords(
       )
       insert into sync_records
         (uid, device_id, entity_id, entity_type, story_id, version, byte_count, is_counted, removal_reason, entity_json)
-      select uid, $5, "entityId", "entityType", "storyId", version, "byteCount", "isCounted", "removalReason", entity
-      from account, json_to_recordset($6) as writes(
-        "entityId" uuid, "entityType" text, "storyId" uuid, version bigint,
-        "byteCount" integer, "isCounted" boolean, "removalReason" text, entity text
-      )
+      select uid, $5, writes.*
+      from account, unnest(
+        $6::uuid[], $7::text[], $8::uuid[], $9::bigint[], $10::integer[], $11::boolean[], $12::text[],
+        string_to_array($13, E'\\n', 'null')
+      ) as writes
       on conflict (uid, entity_id) do update set
         device_id = excluded.device_id, version = excluded.version, byte_count = excluded.byte_count,
         is_counted = excluded.is_counted, removal_reason = excluded.removal_reason, entity_json = excluded.entity_json`,
-    values: [uid, expectedCounter, syncCounter, syncedBytes, deviceId, JSON.stringify(writes)],
+    values: [
+      uid,
+      expectedCounter,
+      syncCounter,
+      syncedBytes,
+      deviceId,
+      writes.map(write => write.entityId),
+      writes.map(write => write.entityType),
+      writes.map(write => write.storyId),
+      writes.map(write => write.version),
+      writes.map(write => write.byteCount),
+      writes.map(write => write.isCounted),
+      writes.map(write => write.removalReason),
+      // JSON Lines, which PostgreSQL splits without parsing or unescaping the text.
+      writes.map(write => JSON.stringify(write.entity)).join('\n'),
+    ],
   });
   if (rowCount === 0) {
     throw new ConcurrentWriteError(`sync_counter is no longer ${expectedCounter}`);

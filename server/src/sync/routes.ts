@@ -1,4 +1,5 @@
-import { Router } from 'express';
+import compression from 'compression';
+import { Router, type Request } from 'express';
 import { z } from 'zod';
 
 import type { Session } from '../auth/sessions';
@@ -55,13 +56,28 @@ function assertCurrentEpoch(session: Session, epoch: string | null | undefined):
   }
 }
 
+function parseCursor({ query, session }: Request): number {
+  const { since = 0, epoch } = parseRequest(pullRoute.querySchema, query);
+  assertCurrentEpoch(session, epoch);
+  return since;
+}
+
 export function createSyncRouter({ database, rateLimiter }: { database: Database; rateLimiter: RateLimiter }): Router {
   const router = Router();
 
-  router.get(pullRoute.path, async (request, response: RouteResponse<typeof pullRoute>) => {
-    const { since = 0, epoch } = parseRequest(pullRoute.querySchema, request.query);
-    assertCurrentEpoch(request.session, epoch);
-    response.json(await pullRecords(database, request.session, since));
+  // Most pulls are polls that find nothing new, which need no further query and no compression.
+  router.get(pullRoute.path, (request, response: RouteResponse<typeof pullRoute>, next) => {
+    const { totals, syncEpoch } = request.session;
+    const cursor = parseCursor(request);
+    if (cursor < totals.syncCounter) {
+      next();
+    } else {
+      response.json({ epoch: syncEpoch, records: [], cursor, hasMore: false });
+    }
+  });
+
+  router.get(pullRoute.path, compression(), async (request, response: RouteResponse<typeof pullRoute>) => {
+    response.json(await pullRecords(database, request.session, parseCursor(request)));
   });
 
   router.post(pushRoute.path, async (request, response: RouteResponse<typeof pushRoute>) => {

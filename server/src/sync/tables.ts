@@ -21,7 +21,7 @@ export const syncRecords = pgTable(
     isCounted: boolean('is_counted').notNull(),
     /** Set, with a null `entityJson`, on the record that a removed story leaves. */
     removalReason: text('removal_reason').$type<RemovalReason>(),
-    /** Text, because no query reads inside it and a json column would parse it again on every write. */
+    /** Text, because jsonb would parse it on every write, and refuses the escapes of U+0000 and lone surrogates. */
     entityJson: text('entity_json'),
   },
   table => [

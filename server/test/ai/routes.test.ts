@@ -50,6 +50,12 @@ it.each([
   expect(body.corrections).toMatchObject([{ original, replacement }]);
 });
 
+it('gives offsets in the text as it was sent, when it holds NUL', async () => {
+  const { body } = await postProofread(await server.signIn(), { text: 'We\0 took teh ferry.' }).expect(200);
+
+  expect(body.corrections).toMatchObject([{ offset: 9, original: 'teh' }]);
+});
+
 it('proofreads 8,000 words for one credit', async () => {
   const text = `${'We took the ferry.\n'.repeat(1_999)}We took teh ferry.`;
 

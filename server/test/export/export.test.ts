@@ -53,3 +53,9 @@ it('leaves out a removed story', async () => {
 
   expect(body.stories).toEqual([]);
 });
+
+it('compresses the backup', async () => {
+  const client = await server.signIn();
+
+  await client.http.get('/export').set('Accept-Encoding', 'gzip').expect('Content-Encoding', 'gzip');
+});

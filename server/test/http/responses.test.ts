@@ -2,6 +2,8 @@ import { expect, it } from 'vitest';
 
 import { createDatabase } from '../../src/db/database';
 import { createLogger } from '../../src/logger';
+import { postPurchase } from '../credits/support';
+import { requestCode } from '../support/auth';
 import { databaseUrl } from '../support/database';
 import { startTestServer } from '../support/server';
 
@@ -54,4 +56,16 @@ it.each([
   const { body } = await sendRequest().expect(400);
 
   expect(body).toEqual({ code: 'invalid_request', message: expect.any(String) });
+});
+
+it.each([
+  [
+    'deviceId',
+    200,
+    async deviceId => server.http.post('/auth/session').send({ ...(await requestCode(server)), deviceId }),
+  ],
+  ['receipt', 200, receipt => postPurchase(client, 'ai_monthly', { receipt })],
+  ['referral code', 404, code => client.http.post('/referrals/claim').send({ code })],
+])('answers a %s that holds NUL and a lone surrogate with %i', async (_name, expectedStatus, sendRequest) => {
+  expect((await sendRequest('fake-\0\uD83C')).status).toBe(expectedStatus);
 });

@@ -52,6 +52,15 @@ it('ends a page with the record that reaches 2 MB', async () => {
   expect({ cursor, hasMore }).toEqual({ cursor: 10, hasMore: true });
 });
 
+it.each([
+  ['Android', 'gzip', 'gzip'],
+  ['iOS', 'gzip, deflate, br', 'br'],
+])('compresses a page for %s', async (_platform, acceptEncoding, expectedEncoding) => {
+  const client = await signInWithAnswers(20);
+
+  await client.http.get('/sync').set('Accept-Encoding', acceptEncoding).expect('Content-Encoding', expectedEncoding);
+});
+
 it('skips no record that is pushed during a series of pulls', async () => {
   const client = await server.signIn();
   const pushes = Promise.all(Array.from({ length: 30 }, () => pushEntity(client, buildAnswer(story))));
