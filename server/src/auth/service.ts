@@ -27,12 +27,13 @@ export async function requestSignInCode(dependencies: AuthDependencies, emailInp
   await rateLimiter.consume('signInCodeByEmail', emailHash);
 
   const code = generateSignInCode();
-  await storeSignInCode(database, emailHash, hashCode(emailHashKey, email, code));
   try {
     await mailer.sendSignInCode(email, code);
   } catch (cause) {
     throw new ApiError('mail_unavailable', 'The mail server did not accept the message', { cause });
   }
+  // Stored after sending, so that a failed resend leaves the previous code valid.
+  await storeSignInCode(database, emailHash, hashCode(emailHashKey, email, code));
 }
 
 export async function signIn(dependencies: AuthDependencies, request: SessionRequest): Promise<SessionResponse> {

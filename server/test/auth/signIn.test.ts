@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
 import { generateEmail, postCodeRequest, postSession, requestCode, signInByEmail } from '../support/auth';
 import { advanceClock, MINUTE_MS } from '../support/clock';
@@ -31,6 +31,9 @@ it.each([
   ['rosa@example.com', ' Rosa@EXAMPLE.com\u00A0'],
   ['zo\u00EB@example.com', 'zoe\u0308@example.com'],
   ["o'brien+book@example.com", "O'Brien+Book@example.com"],
+  ["o'neill@example.com", 'O’Neill@example.com'],
+  ['mei@example.com', 'Ｍｅｉ＠ｅｘａｍｐｌｅ．ｃｏｍ'],
+  ['gran@example.com', '\u202Agran@example.com\u202C'],
 ])('gives %j and %j the same account', async (firstEmail, secondEmail) => {
   const { account } = await signInByEmail(server, firstEmail);
 
@@ -85,6 +88,14 @@ it('resets the attempts with a new code', async () => {
   await postWrongCodes(request, 5);
 
   await postSession(server, await requestCode(server, request.email)).expect(200);
+});
+
+it('keeps the previous code when a new one cannot be sent', async () => {
+  const request = await requestCode(server);
+  vi.spyOn(server.mailer, 'sendSignInCode').mockRejectedValueOnce(new Error('The SMTP server is down'));
+  await postCodeRequest(server, request.email).expect(503);
+
+  await postSession(server, request).expect(200);
 });
 
 it('accepts a code after 9 minutes', async () => {
