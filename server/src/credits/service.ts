@@ -15,9 +15,9 @@ const ABANDONED_REQUEST_AGE = sql`interval '1 minute'`;
 type RequestKey = Pick<AiRequestRow, 'uid' | 'requestId'>;
 type CreditSource = Pick<AiRequestRow, 'uid' | 'creditSource' | 'planId'>;
 
-const isPending = eq(aiRequests.status, 'pending');
+const pendingCondition = eq(aiRequests.status, 'pending');
 
-function matchRequest({ uid, requestId }: RequestKey): SQL | undefined {
+function buildRequestCondition({ uid, requestId }: RequestKey): SQL | undefined {
   return and(eq(aiRequests.uid, uid), eq(aiRequests.requestId, requestId));
 }
 
@@ -48,7 +48,7 @@ export async function chargeCredit(
 ): Promise<void> {
   await runTransaction(database, async transaction => {
     const account = await lockAccount(transaction, request.uid);
-    if ((await transaction.$count(aiRequests, matchRequest(request))) > 0) {
+    if ((await transaction.$count(aiRequests, buildRequestCondition(request))) > 0) {
       throw new ApiError('duplicate_request', `requestId ${request.requestId} has already been used`);
     }
     const source = await selectCreditSource(transaction, account);
@@ -61,7 +61,7 @@ export async function confirmCharge(database: Database, requestKey: RequestKey):
   await database
     .update(aiRequests)
     .set({ status: 'succeeded' })
-    .where(and(matchRequest(requestKey), isPending));
+    .where(and(buildRequestCondition(requestKey), pendingCondition));
 }
 
 /** Returns the credit to its source. Does nothing unless the request is pending, so it refunds at most once. */
@@ -71,7 +71,7 @@ export async function refundCharge(database: Database, requestKey: RequestKey): 
     const [request] = await transaction
       .update(aiRequests)
       .set({ status: 'failed' })
-      .where(and(matchRequest(requestKey), isPending))
+      .where(and(buildRequestCondition(requestKey), pendingCondition))
       .returning();
     if (request) {
       await addCredits(transaction, request, request.costCredits);
@@ -84,7 +84,7 @@ export async function refundAbandonedRequests(database: Database): Promise<void>
   const requests = await database
     .select()
     .from(aiRequests)
-    .where(and(isPending, lt(aiRequests.createdAt, sql`now() - ${ABANDONED_REQUEST_AGE}`)));
+    .where(and(pendingCondition, lt(aiRequests.createdAt, sql`now() - ${ABANDONED_REQUEST_AGE}`)));
   for (const request of requests) {
     await refundCharge(database, request);
   }

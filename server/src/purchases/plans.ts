@@ -1,4 +1,4 @@
-import { eq, lte } from 'drizzle-orm';
+import { eq, lte, type SQL } from 'drizzle-orm';
 import type { Logger } from 'pino';
 
 import { lockAccount } from '../accounts/queries';
@@ -31,16 +31,10 @@ function getPeriodColumns({
   return { periodId, expiresAt, nextCheckAt: getFutureDate(delayMs) };
 }
 
-function computePeriodChanges(plan: PlanRow, subscription: Subscription): Partial<PlanRow> {
-  // A grace period changes only expiresAt, and subscribing again before expiry changes only periodId.
-  const isRenewal =
-    subscription.periodId !== plan.periodId && subscription.expiresAt.getTime() !== plan.expiresAt.getTime();
-  return { ...getPeriodColumns(subscription), credits: isRenewal ? PLAN_CREDITS : plan.credits };
-}
-
 function computePlanChanges(plan: PlanRow, verification: Verification): Partial<PlanRow> {
   if (verification.status === 'purchased' && verification.subscription) {
-    return computePeriodChanges(plan, verification.subscription);
+    const isRenewal = verification.subscription.periodId !== plan.periodId;
+    return { ...getPeriodColumns(verification.subscription), credits: isRenewal ? PLAN_CREDITS : plan.credits };
   }
   const expiresAt = verification.status === 'ended' ? new Date() : plan.expiresAt;
   return { expiresAt, nextCheckAt: getFutureDate(CHECK_INTERVAL_MS) };
@@ -56,21 +50,24 @@ export async function startPlan(
   const [replacedPlan] = replacedPurchaseKey
     ? await listPlans(transaction, eq(purchases.receiptHash, computeReceiptHash(purchase.store, replacedPurchaseKey)))
     : [];
+  const columns = { ...purchase, ...getPeriodColumns(subscription) };
   if (replacedPlan) {
-    const changes = { ...purchase, ...computePeriodChanges(replacedPlan, subscription) };
+    // Subscribing again before expiry changes periodId, but pays for no new period.
+    const isSamePeriod = subscription.expiresAt.getTime() === replacedPlan.expiresAt.getTime();
+    const changes = { ...columns, credits: isSamePeriod ? replacedPlan.credits : PLAN_CREDITS };
     await transaction.update(plans).set(changes).where(eq(plans.planId, replacedPlan.planId));
   } else {
-    await transaction.insert(plans).values({ ...purchase, ...getPeriodColumns(subscription), credits: PLAN_CREDITS });
+    await transaction.insert(plans).values({ ...columns, credits: PLAN_CREDITS });
   }
 }
 
-/** Applies the store's answer to the plan of `purchaseId`, unless another purchase has replaced it. */
+/** Applies the store's answer to the plan that matches `conditions`, if there is one. */
 export async function updatePlan(
   transaction: Transaction,
-  purchaseId: string,
   verification: Verification,
+  ...conditions: SQL[]
 ): Promise<void> {
-  const [plan] = await listPlans(transaction, eq(plans.purchaseId, purchaseId));
+  const [plan] = await listPlans(transaction, ...conditions);
   if (plan) {
     await transaction.update(plans).set(computePlanChanges(plan, verification)).where(eq(plans.planId, plan.planId));
   }
@@ -88,7 +85,13 @@ async function refreshPlan(dependencies: PlanDependencies, uid: string, plan: Pl
   }
   await runTransaction(database, async transaction => {
     await lockAccount(transaction, uid);
-    await updatePlan(transaction, plan.purchaseId, verification);
+    // If periodId changed during the lookup, a concurrent request has stored a newer answer.
+    await updatePlan(
+      transaction,
+      verification,
+      eq(plans.purchaseId, plan.purchaseId),
+      eq(plans.periodId, plan.periodId),
+    );
   });
 }
 

@@ -46,7 +46,7 @@ async function updatePurchase(
   verification: Verification,
 ): Promise<void> {
   if (purchase.productId === PLAN_PRODUCT_ID) {
-    await updatePlan(transaction, purchase.purchaseId, verification);
+    await updatePlan(transaction, verification, eq(purchases.purchaseId, purchase.purchaseId));
   } else if (verification.status === 'ended') {
     await transaction.delete(purchases).where(eq(purchases.purchaseId, purchase.purchaseId));
     await addAccountCredits(transaction, purchase.uid, 'pack', -PRODUCTS[purchase.productId].packCredits);
@@ -97,13 +97,13 @@ export async function assignPurchase(
   database: Database,
   { uid, purchaseId, storyId }: Pick<PurchaseRow, 'uid' | 'purchaseId' | 'storyId'>,
 ): Promise<void> {
-  const isRequestedPurchase = and(eq(purchases.uid, uid), eq(purchases.purchaseId, purchaseId));
-  const [purchase] = await database.select().from(purchases).where(isRequestedPurchase);
+  const purchaseCondition = and(eq(purchases.uid, uid), eq(purchases.purchaseId, purchaseId));
+  const [purchase] = await database.select().from(purchases).where(purchaseCondition);
   if (!purchase) {
     throw new ApiError('not_found', `The account has no purchase with purchaseId ${purchaseId}`);
   }
   if (!PRODUCTS[purchase.productId].isAssignable) {
     throw new ApiError('purchase_not_assignable', `productId ${purchase.productId} cannot be assigned to a story`);
   }
-  await database.update(purchases).set({ storyId }).where(isRequestedPurchase);
+  await database.update(purchases).set({ storyId }).where(purchaseCondition);
 }

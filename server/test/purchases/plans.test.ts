@@ -75,6 +75,28 @@ it('keeps the remaining credits during a grace period', async () => {
   expect(await fetchAccount(client)).toMatchObject({ planActive: true, planCredits: 99 });
 });
 
+it('resets the credits for a renewal that ends when the grace period would have', async () => {
+  mockPaidPeriod('period-1', 60);
+  advanceClock(31 * DAY_MS);
+  await fetchAccount(client);
+
+  mockPaidPeriod('period-2', 60);
+  advanceClock(DAY_MS);
+
+  expect((await fetchAccount(client)).planCredits).toBe(100);
+});
+
+it('ignores a lookup that reports expiry after a concurrent request has recorded a renewal', async () => {
+  mockPaidPeriod('period-2', 61);
+  verifyReceipt.mockImplementationOnce(async () => {
+    await postPurchase(client, 'ai_monthly');
+    return { status: 'ended', purchaseKey };
+  });
+  advanceClock(31 * DAY_MS);
+
+  expect(await fetchAccount(client)).toMatchObject({ planActive: true, planCredits: 100 });
+});
+
 it.each([
   ['a refund', 10],
   ['expiry', 31],
