@@ -9,7 +9,8 @@ export const databaseConfigSchema = z.object({
 });
 
 export const serverConfigSchema = databaseConfigSchema.extend({
-  HOST: z.string().optional(),
+  // The server speaks plain HTTP, so by default only a TLS proxy on the same host can reach it.
+  HOST: z.string().default('127.0.0.1'),
   PORT: integerStringSchema.pipe(z.number().max(65_535)).default(3000),
   TRUSTED_PROXY_COUNT: integerStringSchema.default(0),
   LOG_LEVEL: z.enum(['info', 'warn']).default('info'),

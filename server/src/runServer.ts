@@ -11,7 +11,7 @@ const MAINTENANCE_INTERVAL_MS = 60_000;
 
 interface ListenOptions {
   port: number;
-  host: string | undefined;
+  host: string;
 }
 
 /** Serves `app` until SIGTERM or SIGINT, then answers the requests in progress and closes the database. */

@@ -4,8 +4,10 @@ import { parseConfig } from '../config';
 import type { LanguageModel } from './languageModel';
 import { createOpenAiModel } from './openAiModel';
 
+const HTTPS_OR_LOOPBACK_PATTERN = /^(https:|http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?(\/|$))/;
+
 const aiConfigSchema = z.object({
-  AI_BASE_URL: z.url({ protocol: /^https?$/ }),
+  AI_BASE_URL: z.url().regex(HTTPS_OR_LOOPBACK_PATTERN, 'Expected an https:// URL, or an http:// URL on localhost'),
   AI_MODEL: z.string(),
   AI_API_KEY: z.string(),
 });

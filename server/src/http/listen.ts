@@ -13,7 +13,7 @@ interface HttpListener {
   close(): Promise<void>;
 }
 
-export async function startListener(app: RequestListener, port: number, host?: string): Promise<HttpListener> {
+export async function startListener(app: RequestListener, port: number, host: string): Promise<HttpListener> {
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app).listen(port, host);
   await once(server, 'listening');
 

@@ -124,3 +124,12 @@ it('loads no model without AI_BASE_URL', () => {
 it('names a missing variable when AI_BASE_URL is set', () => {
   expect(() => loadLanguageModel({ AI_BASE_URL: 'http://127.0.0.1/v1', AI_API_KEY: 'test-key' })).toThrow('AI_MODEL');
 });
+
+it.each(['http://ai.example.com/v1', 'http://localhost.example.com/v1'])(
+  'rejects the unencrypted AI_BASE_URL %s',
+  url => {
+    const environment = { AI_BASE_URL: url, AI_MODEL: 'test-model', AI_API_KEY: 'test-key' };
+
+    expect(() => loadLanguageModel(environment)).toThrow('AI_BASE_URL');
+  },
+);

@@ -24,6 +24,10 @@ it.each([
   expect(() => parseConfig(serverConfigSchema, { [name]: value })).toThrow(name);
 });
 
+it('listens on loopback by default', () => {
+  expect(parseConfig(serverConfigSchema.pick({ HOST: true }), {})).toEqual({ HOST: '127.0.0.1' });
+});
+
 it('signs in with a code that the production entry point sent over SMTP', async () => {
   const instance = await startInstance();
   await postCodeRequest(instance, 'rosa@example.com').expect(204);
