@@ -12,7 +12,7 @@ export type ModelTask =
   | { type: 'suggestQuestions'; input: ModelStory & { chapterId: string } }
   | { type: 'proofread'; input: { passages: { id: number; text: string }[] } };
 
-export interface ModelRequest<Output> {
+interface ModelRequest<Output> {
   task: ModelTask;
   instructions: string;
   outputSchema: z.ZodType<Output>;

@@ -4,7 +4,7 @@ import type { RecordPurchaseRequest, Store } from './schemas';
 export type StoreReceipt = Omit<RecordPurchaseRequest, 'storyId'>;
 
 export interface Subscription {
-  /** Changes with each paid renewal, and not during a grace period. */
+  /** Changes with each paid renewal, and not with a grace period or a restore. */
   periodId: string;
   expiresAt: Date;
   /** The `purchaseKey` of an earlier subscription that this one continues. */

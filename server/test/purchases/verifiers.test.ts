@@ -112,6 +112,17 @@ describe('App Store cases', () => {
       expect(body).toEqual(firstResponse.body);
     },
   );
+
+  it("keeps a plan's balance when a restore gives it a new transaction id", async () => {
+    const store = await startStoreFixture('apple');
+    const plan = store.addPurchase('ai_monthly');
+    await store.sendReceipt(plan);
+    await postProofread(store.client);
+
+    const { body } = await store.sendReceipt(store.addPurchase('ai_monthly', { originalReceipt: plan.receipt }));
+
+    expect(body.account.planCredits).toBe(99);
+  });
 });
 
 describe('Google Play cases', () => {

@@ -27,7 +27,6 @@ const jwsPayloadSchema = z.string().transform((jws): unknown => decodeJwt(jws));
 
 const signedTransactionSchema = jwsPayloadSchema.pipe(
   z.object({
-    transactionId: z.string(),
     originalTransactionId: z.string(),
     bundleId: z.string(),
     productId: z.string(),
@@ -91,7 +90,8 @@ function parseSubscriptionStatus(body: unknown, purchaseKey: string): Verificati
   if (expiryTime === undefined) {
     return { status: 'ended', purchaseKey };
   }
-  const subscription = { periodId: transaction.transactionId, expiresAt: new Date(expiryTime) };
+  // The transaction id cannot identify the period, because a restore changes it too.
+  const subscription = { periodId: String(transaction.expiresDate), expiresAt: new Date(expiryTime) };
   return { status: 'purchased', purchaseKey, subscription };
 }
 

@@ -2,7 +2,7 @@
 export const STORE_TIMEOUT_MS = 10_000;
 
 /** A reply that says nothing about the purchase. `status` is logged. */
-export class StoreResponseError extends Error {
+class StoreResponseError extends Error {
   constructor(readonly status: number) {
     super(`The store returned status ${status}`);
   }
