@@ -11,6 +11,8 @@ import { createQueryClient } from './src/api/queryClient';
 import { ErrorBoundary } from './src/components/app/ErrorBoundary';
 import { StoresLoader } from './src/components/app/StoresLoader';
 import { ToastHost } from './src/components/app/ToastHost';
+import { PALETTES } from './src/constants/theme';
+import { PaletteContext } from './src/context/PaletteContext';
 import { ServicesProvider } from './src/context/ServicesContext';
 import { AppShell } from './src/navigation/AppShell';
 import type { Services } from './src/services/types';
@@ -36,12 +38,14 @@ export function App({ services }: AppProps): ReactElement {
           <ServicesProvider value={services}>
             <QueryClientProvider client={queryClient}>
               <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-              <StoresLoader>
-                <ErrorBoundary>
-                  <AppShell />
-                </ErrorBoundary>
-              </StoresLoader>
-              <ToastHost />
+              <PaletteContext value={isDark ? PALETTES.dark : PALETTES.light}>
+                <StoresLoader>
+                  <ErrorBoundary>
+                    <AppShell />
+                  </ErrorBoundary>
+                </StoresLoader>
+                <ToastHost />
+              </PaletteContext>
             </QueryClientProvider>
           </ServicesProvider>
         </KeyboardProvider>

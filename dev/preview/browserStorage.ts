@@ -1,9 +1,24 @@
-import { createStore, delMany, getMany, keys, setMany } from 'idb-keyval';
+import { createStore, delMany, keys, promisifyRequest, setMany } from 'idb-keyval';
 
 import type { KeyValueStorage, SecretStorage } from '../../src/services/types';
 
 export interface BrowserStorage extends KeyValueStorage {
   setDiskFull(isFull: boolean): void;
+}
+
+/** Reads with one range query, as SQLite does on a phone, rather than with one request for each key. */
+async function readValues(
+  objectStore: IDBObjectStore,
+  requestedKeys: string[],
+): Promise<Record<string, string | null>> {
+  const sortedKeys = [...requestedKeys].sort();
+  const range = IDBKeyRange.bound(sortedKeys[0], sortedKeys.at(-1));
+  const [foundKeys, values] = await Promise.all([
+    promisifyRequest(objectStore.getAllKeys(range)),
+    promisifyRequest<string[]>(objectStore.getAll(range)),
+  ]);
+  const valuesByKey = new Map(foundKeys.map((key, index) => [key, values[index]]));
+  return Object.fromEntries(requestedKeys.map(key => [key, valuesByKey.get(key) ?? null]));
 }
 
 export function createBrowserStorage(): BrowserStorage {
@@ -14,10 +29,7 @@ export function createBrowserStorage(): BrowserStorage {
       isDiskFull = isFull;
     },
     getAllKeys: () => keys<string>(store),
-    async getMany(requestedKeys) {
-      const values = await getMany<string | undefined>(requestedKeys, store);
-      return Object.fromEntries(requestedKeys.map((key, index) => [key, values[index] ?? null]));
-    },
+    getMany: requestedKeys => store('readonly', objectStore => readValues(objectStore, requestedKeys)),
     async setMany(entries) {
       if (isDiskFull) {
         throw new Error('setMany failed because isDiskFull is true');

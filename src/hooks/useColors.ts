@@ -1,7 +1,8 @@
-import { useColorScheme } from 'react-native';
+import { useContext } from 'react';
 
-import { type Palette, PALETTES } from '../constants/theme';
+import type { Palette } from '../constants/theme';
+import { PaletteContext } from '../context/PaletteContext';
 
 export function useColors(): Palette {
-  return useColorScheme() === 'dark' ? PALETTES.dark : PALETTES.light;
+  return useContext(PaletteContext);
 }

@@ -39,16 +39,22 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const chevron = onPress && <Icon name="chevron-forward" size={18} color="mutedForeground" />;
   const defaultTrailing = selection ? <SelectionMark {...selection} /> : chevron;
+  // The subtitle is not faded, since it says why the row is disabled.
+  const stateClass = isDisabled ? 'opacity-50' : 'opacity-100';
   const content = (
     <>
       {symbol === undefined ? leading : <IconTile symbol={symbol} tone={tone} />}
       <View className="flex-1">
-        <AppText variant={titleVariant} color={tone === 'danger' && !selection ? 'danger' : 'foreground'}>
+        <AppText
+          className={stateClass}
+          variant={titleVariant}
+          color={tone === 'danger' && !selection ? 'danger' : 'foreground'}
+        >
           {title}
         </AppText>
         {subtitle !== undefined && <Caption>{subtitle}</Caption>}
       </View>
-      {trailing === undefined ? defaultTrailing : trailing}
+      <View className={stateClass}>{trailing === undefined ? defaultTrailing : trailing}</View>
     </>
   );
 
@@ -62,7 +68,7 @@ export function ListRow({
       aria-checked={selection?.isChecked}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={`active:opacity-60 ${LAYOUT_CLASS} ${isDisabled ? 'opacity-50' : 'opacity-100'}`}
+      className={`active:opacity-60 ${LAYOUT_CLASS}`}
     >
       {content}
     </Pressable>

@@ -9,6 +9,7 @@ import { momentTitleSchema } from '../../domain/inputSchemas';
 import { THEME_LABELS } from '../../domain/questions';
 import { useQuestionBank } from '../../hooks/useQuestionBank';
 import { useStoryLimit } from '../../hooks/useStoryLimit';
+import { useToast } from '../../hooks/useToast';
 import { useUndoableDelete } from '../../hooks/useUndoableDelete';
 import { getMomentTheme } from '../../questions/momentThemes';
 import { readStoryContent, updateEntity } from '../../store/actions/entityActions';
@@ -24,10 +25,12 @@ export interface NewMomentSheetProps {
 export function NewMomentSheet({ storyId }: NewMomentSheetProps): ReactElement {
   const stores = useStores();
   const checkLimit = useStoryLimit(storyId);
+  const { showToast } = useToast();
 
   function addMoment(title: string): void {
     if (checkLimit('moment')) {
       createMoment(stores, { storyId, title });
+      showToast('Moment added at the end');
     }
   }
 

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridDragEndParams, type SortableGridRenderItem } from 'react-native-sortables';
@@ -11,8 +11,10 @@ import { arrangeMoments } from '../../store/actions/structureActions';
 import { COLUMN_CLASS } from '../common';
 import { OutlineMoment, OutlineSection } from './OutlineRows';
 
-// The list is not virtualised, so the chapters of a larger story start collapsed.
+// The list is not virtualised, so the chapters of a larger story start collapsed, and rows below
+// the first screenful mount after it is drawn.
 const MAX_EXPANDED_MOMENT_COUNT = 30;
+const FIRST_PAINT_ROW_COUNT = 8;
 
 function DropIndicator(): ReactElement {
   return <View className="mx-4 my-1 flex-1 rounded-tile border-2 border-dashed border-primary bg-primaryContainer" />;
@@ -31,6 +33,8 @@ export function Outline({ content, header }: OutlineProps): ReactElement {
     content.moments.length > MAX_EXPANDED_MOMENT_COUNT ? content.chapters.map(chapter => chapter.id) : [],
   );
   const rows = useMemo(() => buildOutlineRows(content, collapsedIds), [collapsedIds, content]);
+
+  const isAfterFirstPaint = useDeferredValue(true, false);
 
   const toggleSection = useCallback((sectionId: string) => {
     setCollapsedIds(ids => (ids.includes(sectionId) ? ids.filter(id => id !== sectionId) : [...ids, sectionId]));
@@ -66,7 +70,7 @@ export function Outline({ content, header }: OutlineProps): ReactElement {
             customHandle
             showDropIndicator
             columns={1}
-            data={rows}
+            data={isAfterFirstPaint ? rows : rows.slice(0, FIRST_PAINT_ROW_COUNT)}
             renderItem={renderRow}
             onDragEnd={handleDragEnd}
             scrollableRef={scrollRef}
