@@ -1,6 +1,5 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback } from 'react';
-import { View } from 'react-native';
 
 import { countCredits, describeCredits } from '../../ai/credits';
 import type { Account } from '../../domain/account';
@@ -8,7 +7,7 @@ import { formatCount } from '../../domain/format';
 import { useAccount } from '../../hooks/useAccount';
 import { useRefreshAccount } from '../../hooks/useRefreshAccount';
 import { useSetting } from '../../hooks/useSetting';
-import { AppText, Button, Caption, Card, IconTile, WrappingRow } from '../common';
+import { AppText, Button, Caption, Card, IconTile, TextColumn, WrappingRow } from '../common';
 import { InviteCard } from '../referrals/InviteCard';
 
 interface BalanceCardProps {
@@ -29,20 +28,12 @@ function BalanceCard({ account }: BalanceCardProps): ReactElement {
   return (
     <Card>
       <WrappingRow>
-        <View className="shrink grow-[100] basis-[12rem] flex-row items-center gap-3">
-          <IconTile symbol="sparkles" />
-          <View className="flex-1">
-            <AppText variant="heading">{formatCount(countCredits(account), 'AI request')}</AppText>
-            <Caption>{describeCredits(account)}</Caption>
-          </View>
-        </View>
-        <Button
-          variant="tonal"
-          size="small"
-          label="Get more"
-          className="grow"
-          onPress={() => navigate('Paywall', { cause: 'ai' })}
-        />
+        <IconTile symbol="sparkles" />
+        <TextColumn className="pl-1">
+          <AppText variant="heading">{formatCount(countCredits(account), 'AI request')}</AppText>
+          <Caption>{describeCredits(account)}</Caption>
+        </TextColumn>
+        <Button variant="tonal" size="small" label="Get more" onPress={() => navigate('Paywall', { cause: 'ai' })} />
       </WrappingRow>
     </Card>
   );

@@ -48,7 +48,7 @@ export function SuggestionCard({
             size="small"
             label="Reject"
             accessibilityLabel={`Reject: ${subject}`}
-            className="grow basis-[7rem]"
+            className="grow"
             onPress={() => setStatus('rejected')}
           />
           <Button
@@ -57,7 +57,7 @@ export function SuggestionCard({
             icon="checkmark"
             label="Accept"
             accessibilityLabel={`Accept: ${subject}`}
-            className="grow basis-[7rem]"
+            className="grow"
             onPress={onAccept}
           />
         </WrappingRow>

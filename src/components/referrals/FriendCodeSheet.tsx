@@ -9,7 +9,11 @@ import { useReferralForm } from './useReferralForm';
 export function FriendCodeSheet(): ReactElement {
   const { fieldProps, submitButtonProps } = useReferralForm(useSheet().closeSheet);
   return (
-    <Sheet title="Enter a friend’s code" message={`You each get ${REFERRAL_CREDITS} AI requests.`} isScrimDisabled>
+    <Sheet
+      title="Enter a friend’s code"
+      message={`You each get ${REFERRAL_CREDITS} AI requests.`}
+      isScrimDisabled={fieldProps.value !== ''}
+    >
       <TextField autoFocus {...fieldProps} />
       <Button {...submitButtonProps} />
     </Sheet>

@@ -59,6 +59,7 @@ export function useReferralForm(onClaimed: () => void): ReferralForm {
     fieldProps: {
       ref: field.ref,
       label: 'Friend’s code',
+      value: field.value,
       error: fieldState.error?.message,
       autoCapitalize: 'characters',
       autoComplete: 'off',

@@ -46,7 +46,7 @@ export function EmailStep({ initialEmail, isSessionExpired, onCodeSent }: EmailS
         ref={field.ref}
         label="Email address"
         placeholder="name@example.com"
-        defaultValue={initialEmail}
+        value={field.value}
         // An expired session can open this screen mid-sentence, and the next keystrokes must not edit the address.
         autoFocus={!isSessionExpired}
         inputMode="email"

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { listActiveStories } from '../../domain/storyContent';
 import { useLibrary } from '../../hooks/useLibrary';
-import { AppText, Button, Caption, Card, IconTile } from '../common';
+import { AppText, Button, Caption, Card, IconTile, TextColumn } from '../common';
 
 export function SignInCard(): ReactElement {
   const { navigate } = useNavigation();
@@ -13,7 +13,7 @@ export function SignInCard(): ReactElement {
     <Card>
       <View className="flex-row flex-wrap items-start gap-3">
         <IconTile symbol={hasAccountStory ? 'pause-circle-outline' : 'cloud-done-outline'} />
-        <View className="shrink grow basis-[9rem] gap-1">
+        <TextColumn className="gap-1">
           <AppText role="heading" variant="heading">
             {hasAccountStory ? 'Sync is paused' : 'Keep your stories safe'}
           </AppText>
@@ -22,7 +22,7 @@ export function SignInCard(): ReactElement {
               ? 'Your writing is saved on this device. Sign in again to bring your account up to date.'
               : 'With a free account, your writing outlasts this phone and you can carry on from another device.'}
           </Caption>
-        </View>
+        </TextColumn>
       </View>
       <Button label="Sign in" onPress={() => navigate('SignIn')} />
     </Card>

@@ -10,6 +10,7 @@ const INVALID_EMAIL_MESSAGE = 'Enter an email address, like name@example.com.';
 export const emailFormSchema = z.object({
   email: z
     .string()
+    .normalize('NFKC')
     .trim()
     .toLowerCase()
     .regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, INVALID_EMAIL_MESSAGE),
