@@ -29,11 +29,17 @@ function BalanceCard({ account }: BalanceCardProps): ReactElement {
     <Card>
       <WrappingRow>
         <IconTile symbol="sparkles" />
-        <TextColumn className="pl-1">
+        <TextColumn className="grow-[100] pl-1">
           <AppText variant="heading">{formatCount(countCredits(account), 'AI request')}</AppText>
           <Caption>{describeCredits(account)}</Caption>
         </TextColumn>
-        <Button variant="tonal" size="small" label="Get more" onPress={() => navigate('Paywall', { cause: 'ai' })} />
+        <Button
+          variant="tonal"
+          size="small"
+          label="Get more"
+          className="grow"
+          onPress={() => navigate('Paywall', { cause: 'ai' })}
+        />
       </WrappingRow>
     </Card>
   );
