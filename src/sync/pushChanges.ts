@@ -1,6 +1,6 @@
 import { syncAPI } from '../api/syncAPI';
 import type { ApiSchemas } from '../api/types';
-import { MAX_SYNC_REQUEST_BYTES, MAX_SYNC_REQUEST_CHANGES } from '../constants/limits';
+import { MAX_BATCH_LENGTH, MAX_SYNC_REQUEST_BYTES, MAX_SYNC_REQUEST_CHANGES } from '../constants/limits';
 import { type EntityRecord, getStoryId } from '../domain/records';
 import { applyRemoteRecords } from './applyRemoteRecords';
 import { confirmWrites } from './confirmWrites';
@@ -11,8 +11,6 @@ import type { CycleContext } from './types';
 const MAX_BYTES_PER_CODE_UNIT = 3;
 const ENVELOPE_BYTES = 1_000;
 const MAX_CHANGE_LENGTH = (MAX_SYNC_REQUEST_BYTES - ENVELOPE_BYTES) / MAX_BYTES_PER_CODE_UNIT;
-// Far below the server's limit, so that a batch uploads within the timeout on a slow connection.
-const MAX_BATCH_LENGTH = 300_000;
 
 function convertToChange(record: EntityRecord): ApiSchemas['SyncChange'] {
   const { entityType, entity, version } = record;
