@@ -93,7 +93,7 @@ body {
   }
 }
 
-/* react-native-web ignores maxFontSizeMultiplier. These repeat the limits in AppText for enlarged text. */
+/* react-native-web ignores maxFontSizeMultiplier. These repeat the components' limits for enlarged text. */
 #app .text-display {
   font-size: min(2rem, 32px * 1.3);
   line-height: calc(38 / 32);
@@ -105,8 +105,12 @@ body {
 }
 
 #app .text-heading {
-  font-size: min(1.125rem, 18px * 1.8);
+  font-size: min(1.125rem, 18px * 1.6);
   line-height: calc(24 / 18);
+}
+
+#app.has-keyboard .text-heading {
+  font-size: min(1.125rem, 18px * 1.2);
 }
 
 #app [role='tab'] .text-body {

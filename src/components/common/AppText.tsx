@@ -19,7 +19,7 @@ const VARIANT_CLASSES = {
 export type TextVariant = keyof typeof VARIANT_CLASSES;
 
 /** Large type grows less than body text with the system setting, as it does in the platforms' own styles. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.3, title: 1.5, heading: 1.8 };
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.3, title: 1.5, heading: 1.6 };
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;

@@ -11,7 +11,7 @@ export interface StatsCardProps {
 
 export function StatsCard({ stats }: StatsCardProps): ReactElement {
   return (
-    <Card className="flex-row flex-wrap justify-around gap-4 p-4">
+    <Card className="flex-row flex-wrap justify-around gap-x-2 gap-y-4 px-2 py-4">
       {stats.map(({ count, singular, plural }) => (
         <View key={plural} accessible className="items-center">
           <AppText variant="title">{formatNumber(count)}</AppText>

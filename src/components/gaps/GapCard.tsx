@@ -49,7 +49,9 @@ export function GapCard({ content, chapter, chapterNumber, isExpanded, onToggle 
         <IconTile symbol={chapterNumber} />
         <WrappingRow className="flex-1">
           <View className="min-w-24 flex-1">
-            <AppText variant="heading">{chapter.title}</AppText>
+            <AppText variant="heading" numberOfLines={3}>
+              {chapter.title}
+            </AppText>
             {!hasMeters && (
               <Caption>{`${formatCount(answers.length, 'answer')} · ${formatCount(wordCount, 'word')}`}</Caption>
             )}

@@ -41,7 +41,9 @@ export function OutlineSection({ section, onToggle }: OutlineSectionProps): Reac
         >
           {chapter ? <IconTile symbol={sectionIndex + 1} /> : <IconTile symbol="file-tray-outline" tone="neutral" />}
           <View className="flex-1">
-            <AppText variant={chapter ? 'heading' : 'bodyStrong'}>{chapter?.title ?? 'Not in a chapter yet'}</AppText>
+            <AppText variant={chapter ? 'heading' : 'bodyStrong'} numberOfLines={3}>
+              {chapter?.title ?? 'Not in a chapter yet'}
+            </AppText>
             <View className="flex-row items-center gap-1">
               <Caption className="shrink">
                 {moments.length > 0 ? formatCount(moments.length, 'moment') : emptyLabel}
