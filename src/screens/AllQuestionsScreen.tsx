@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { AddedQuestionsCard, QuestionSectionCard } from '../components/capture/QuestionSectionCard';
+import { QuestionList } from '../components/capture/QuestionList';
 import {
   Button,
   COLUMN_CLASS,
@@ -11,7 +11,6 @@ import {
   ScreenBody,
   ScreenFooter,
   ScreenHeader,
-  ScreenList,
   SegmentedControl,
 } from '../components/common';
 import { OwnQuestionSheet } from '../components/story/OwnQuestionSheet';
@@ -62,13 +61,7 @@ export function AllQuestionsScreen({ route }: RootScreenProps<'AllQuestions'>): 
           <EmptyState artwork="chatbubbles-outline" {...EMPTY_TEXTS[filter]} />
         </ScreenBody>
       ) : (
-        <ScreenList
-          key={filter}
-          items={sections}
-          getKey={section => section.theme}
-          renderItem={section => <QuestionSectionCard storyId={storyId} section={section} />}
-          header={addedQuestions.length > 0 && <AddedQuestionsCard answers={addedQuestions} />}
-        />
+        <QuestionList key={filter} storyId={storyId} addedQuestions={addedQuestions} sections={sections} />
       )}
       <ScreenFooter>
         <Button

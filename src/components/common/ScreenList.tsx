@@ -18,6 +18,8 @@ export interface ScreenListProps<Item> {
 
 // An item that is added or moved to the top must come into view, rather than the old top item staying put.
 const SCROLL_ANCHORING = { disabled: true };
+// The default of 2 rows a batch takes several layout passes to fill the screen.
+const FIRST_DRAW_OPTIONS = { initialDrawBatchSize: 8 };
 
 /** A virtualised alternative to `ScreenBody`, for lists that can grow long. */
 export function ScreenList<Item>({
@@ -34,6 +36,7 @@ export function ScreenList<Item>({
       data={items}
       keyExtractor={getKey}
       getItemType={getItemType}
+      overrideProps={FIRST_DRAW_OPTIONS}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       renderItem={({ item, index }) => (
