@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useDeferredValue, useEffect, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { Button, MenuButton, MissingScreen, Screen, ScreenHeader } from '../components/common';
@@ -90,8 +90,12 @@ function ChapterWriter({ content, chapter, navigation }: ChapterWriterProps): Re
 export function ChapterWriterScreen({ route, navigation }: RootScreenProps<'ChapterWriter'>): ReactElement {
   const content = useStoryContent(route.params.storyId);
   const chapter = content?.chapters.find(({ id }) => id === route.params.chapterId);
-  if (!content || !chapter) {
-    return <MissingScreen subject="chapter" />;
-  }
-  return <ChapterWriter key={chapter.id} content={content} chapter={chapter} navigation={navigation} />;
+  const screen =
+    content && chapter ? (
+      <ChapterWriter key={chapter.id} content={content} chapter={chapter} navigation={navigation} />
+    ) : (
+      <MissingScreen subject="chapter" />
+    );
+  // Deferred, so that the re-render after an autosave is a task of its own, which a keystroke can interrupt.
+  return useDeferredValue(screen);
 }
