@@ -15,8 +15,8 @@ import { createFakeMailer } from './fakeMailer';
 import { fakePurchaseVerifier } from './fakePurchaseVerifier';
 import { RELAXED_RATE_LIMITS } from './rateLimits';
 
-// The dev routes reveal sign-in codes, so no setting changes this.
-const HOST = '127.0.0.1';
+// The dev routes reveal sign-in codes, so a HOST that was set for production does not apply here.
+const HOST = process.env.DEV_HOST || '127.0.0.1';
 
 runMain(async () => {
   const config = parseConfig(serverConfigSchema.omit({ HOST: true, SMTP_URL: true, MAIL_FROM: true }), {
