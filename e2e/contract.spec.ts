@@ -4,6 +4,8 @@ import { expect, test } from '@playwright/test';
 import type { AxiosResponse } from 'axios';
 
 import type { Entity, EntityType } from '../src/domain/entities';
+import { getStoryContent } from '../src/domain/storyContent';
+import { readBackup } from '../src/export/readBackup';
 import { buildAnswer, buildChapter, buildMoment, buildStory, STORY_ID } from '../test/builders';
 import { connectToTarget, CONTRACT_TARGETS } from './support/contractClient';
 import { createEmail } from './support/signIn';
@@ -128,6 +130,18 @@ for (const target of CONTRACT_TARGETS) {
         formatVersion: 1,
         stories: [{ ...story, answers: [answer], moments: [moment], chapters: [chapter] }],
       });
+    });
+
+    test('exports a file that the app can restore', async () => {
+      const { client, pushChanges } = await signInDevice();
+      await pushChanges(changes);
+      const text = JSON.stringify((await client.get('/export')).data);
+
+      const stories = await readBackup({ name: 'export.json', byteCount: text.length, readText: async () => text });
+
+      expect(stories.map(getStoryContent)).toEqual([
+        { story, answers: [answer], moments: [moment], chapters: [chapter] },
+      ]);
     });
 
     test('grants a receipt once, to one account, and assigns it to a story', async () => {
