@@ -1,5 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { FILL_STYLE } from '../constants/theme';
@@ -33,7 +34,13 @@ export function RootNavigator(): ReactElement {
   const isMotionReduced = useReducedMotion();
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false, cardStyle: FILL_STYLE, animation: isMotionReduced ? 'none' : undefined }}
+      screenOptions={{
+        headerShown: false,
+        cardStyle: FILL_STYLE,
+        animation: isMotionReduced ? 'none' : undefined,
+        // By default, turning the animation off would also turn off the back swipe.
+        gestureEnabled: Platform.OS === 'ios',
+      }}
     >
       <Stack.Screen name="Main" component={MainTabNavigator} />
       <Stack.Screen name="Story" component={StoryScreen} />
