@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../context/StoresContext';
-import { Banner, Button } from '../common';
+import { Banner, IconButton } from '../common';
 import { ConnectionBanner } from '../sync/ConnectionBanner';
 
 /** Shows at most one banner. A failed save matters more than a missing connection. */
@@ -17,7 +17,7 @@ export function StatusBanner(): ReactElement {
       tone="danger"
       icon="alert-circle"
       message="Couldn’t save. Free up some space, and don’t close Quillstep."
-      trailing={<Button variant="text" size="small" label="Retry" onPress={writeQueue.retryWrites} />}
+      trailing={<IconButton icon="refresh" color="danger" label="Retry" onPress={writeQueue.retryWrites} />}
     />
   );
 }

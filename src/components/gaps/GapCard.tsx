@@ -5,7 +5,7 @@ import { sumAnswerWords } from '../../domain/answers';
 import { getLinkedAnswers, isChapterThin, MIN_ANSWER_COUNT, MIN_WORD_COUNT } from '../../domain/chapters';
 import type { Chapter, StoryContent } from '../../domain/entities';
 import { formatCount } from '../../domain/format';
-import { AppText, Badge, Caption, Card, IconTile, ProgressBar, WrappingRow } from '../common';
+import { AppText, Badge, Caption, Card, IconTile, ProgressBar, TextColumn, WrappingRow } from '../common';
 import { ChapterQuestions } from './ChapterQuestions';
 
 interface ThresholdMeterProps {
@@ -48,14 +48,14 @@ export function GapCard({ content, chapter, chapterNumber, isExpanded, onToggle 
       >
         <IconTile symbol={chapterNumber} />
         <WrappingRow className="flex-1">
-          <View className="min-w-24 flex-1">
+          <TextColumn>
             <AppText variant="heading" numberOfLines={3}>
               {chapter.title}
             </AppText>
             {!hasMeters && (
               <Caption>{`${formatCount(answers.length, 'answer')} · ${formatCount(wordCount, 'word')}`}</Caption>
             )}
-          </View>
+          </TextColumn>
           {isThin ? <Badge tone="warning" label="Thin" /> : <Badge tone="success" label="Ready" />}
         </WrappingRow>
       </Pressable>
