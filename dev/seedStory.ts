@@ -1,8 +1,7 @@
 import type { StoryContent } from '../src/domain/entities';
+import { UNSYNCED } from '../src/domain/records';
 import { insertStoryRecords } from '../src/store/actions/storyActions';
 import type { Stores } from '../src/store/stores';
-
-const UNSYNCED = { version: 0, dirty: true };
 
 /** Stores `content` under its own ids, as a story that has never been synced. */
 export function seedStory(stores: Stores, content: StoryContent, ownerUid?: string): void {

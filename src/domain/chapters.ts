@@ -46,7 +46,7 @@ export function isChapterThin(linkedAnswers: Answer[]): boolean {
   return linkedAnswers.length < MIN_ANSWER_COUNT || sumAnswerWords(linkedAnswers) < MIN_WORD_COUNT;
 }
 
-export function sumDraftWords(chapters: Chapter[]): number {
+export function sumDraftWords(chapters: Pick<Chapter, 'wordCount'>[]): number {
   return chapters.reduce((total, chapter) => total + chapter.wordCount, 0);
 }
 

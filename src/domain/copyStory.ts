@@ -1,12 +1,10 @@
-import { listChildRecords, type StoryRecords } from './records';
+import { listChildRecords, type StoryRecords, UNSYNCED } from './records';
 
 export interface StoryCopy {
   records: StoryRecords;
   /** The new id of the story and of each child, by old id. */
   newIds: Map<string, string>;
 }
-
-const UNSYNCED = { version: 0, dirty: true, baseEntity: undefined, rejectionCode: undefined };
 
 /** Copies a story under new ids, as a device-only story that has never been synced. */
 export function copyStoryRecords(source: StoryRecords, createId: () => string): StoryCopy {

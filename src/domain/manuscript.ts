@@ -1,3 +1,4 @@
+import { sumDraftWords } from './chapters';
 import type { BookKind, Chapter, StoryContent } from './entities';
 
 export interface ManuscriptChapter {
@@ -61,7 +62,7 @@ export function createManuscript({ story, chapters }: Pick<StoryContent, 'story'
     authorName: joinLines(story.authorName ?? '') || null,
     kind: story.kind,
     chapters: chapters.map(createManuscriptChapter),
-    wordCount: chapters.reduce((total, chapter) => total + chapter.wordCount, 0),
+    wordCount: sumDraftWords(chapters),
   };
 }
 

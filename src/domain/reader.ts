@@ -1,5 +1,6 @@
 import { minutesInHour } from 'date-fns/constants';
 
+import { sumDraftWords } from './chapters';
 import { type Manuscript, type ManuscriptChapter, splitParagraphs } from './manuscript';
 import type { TextRange } from './searchText';
 
@@ -103,8 +104,7 @@ export function estimateWordsRead(manuscript: Manuscript, item: ReaderItem): num
     return item.type === 'titlePage' ? 0 : manuscript.wordCount;
   }
   const chaptersStarted = manuscript.chapters.slice(0, item.chapter.number);
-  const wordCount = chaptersStarted.reduce((total, chapter) => total + chapter.wordCount, 0);
-  return wordCount - estimateWordsLeft(item);
+  return sumDraftWords(chaptersStarted) - estimateWordsLeft(item);
 }
 
 /** For example "6 min" or "2 hr 5 min". */

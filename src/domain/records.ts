@@ -10,6 +10,9 @@ const syncMetaShape = {
   rejectionCode: z.string().optional(),
 };
 
+/** The sync state of a record that the server does not have. */
+export const UNSYNCED = { version: 0, dirty: true, baseEntity: undefined, rejectionCode: undefined };
+
 export const conflictingDraftSchema = z.object({ text: z.string(), updatedAt: z.string() });
 
 // A record is an entity with its sync state. `baseEntity` is the entity as last synced, and is

@@ -3,7 +3,7 @@ import type { StackScreenProps } from '@react-navigation/stack';
 
 import type { StoryContent } from '../domain/entities';
 import type { TextVersion } from '../domain/history';
-import type { TextRange } from '../domain/searchText';
+import type { ReaderTarget } from '../domain/reader';
 import type { QuestionFilter } from '../questions/questionSections';
 import type { NewAnswer } from '../store/actions/answerActions';
 
@@ -28,8 +28,8 @@ export type RootStackParamList = {
   DraftComplete: { storyId: string };
   History: { entityId: string };
   Version: { entityId: string; version: TextVersion };
-  /** `target` opens a chapter, at the marked `range` of its draft if given, in place of the saved position. */
-  Reader: { storyId: string; target?: { chapterId: string; range?: TextRange } };
+  /** `target` takes the place of the saved position. */
+  Reader: { storyId: string; target?: ReaderTarget };
   Search: { storyId?: string };
   Export: { storyId?: string };
   Restore: undefined;

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { createDebouncer } from './debouncer';
 import type { WriteQueue } from './persistence/writeQueue';
 
 const IDLE_SAVE_DELAY_MS = 300;
@@ -17,15 +18,13 @@ export interface EditorRegistry {
 export function createEditorRegistry(writeQueue: WriteQueue): EditorRegistry {
   const status = createStore(() => ({ hasUnsavedText: false }));
   const pendingSaves = new Set<() => void>();
-  let idleTimer: ReturnType<typeof setTimeout> | undefined;
-  let deadlineTimer: ReturnType<typeof setTimeout> | undefined;
+  const saveDebouncer = createDebouncer(flushEditors, IDLE_SAVE_DELAY_MS, MAX_SAVE_DELAY_MS);
 
   function flushEditors(): void {
     if (pendingSaves.size === 0) {
       return;
     }
-    clearTimeout(idleTimer);
-    clearTimeout(deadlineTimer);
+    saveDebouncer.cancelCall();
     const saves = [...pendingSaves];
     pendingSaves.clear();
     saves.forEach(saveText => saveText());
@@ -34,12 +33,10 @@ export function createEditorRegistry(writeQueue: WriteQueue): EditorRegistry {
 
   function scheduleSave(saveText: () => void): void {
     if (pendingSaves.size === 0) {
-      deadlineTimer = setTimeout(flushEditors, MAX_SAVE_DELAY_MS);
       status.setState({ hasUnsavedText: true });
     }
     pendingSaves.add(saveText);
-    clearTimeout(idleTimer);
-    idleTimer = setTimeout(flushEditors, IDLE_SAVE_DELAY_MS);
+    saveDebouncer.scheduleCall();
   }
 
   return { status, scheduleSave, flushEditors };

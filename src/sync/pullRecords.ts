@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 
 import { syncAPI } from '../api/syncAPI';
 import type { ApiSchemas } from '../api/types';
+import { UNSYNCED } from '../domain/records';
 import type { PullCursor } from '../store/syncStores';
 import { applyRemoteRecords } from './applyRemoteRecords';
 import { isAccountStory, listAccountStories, listRemovals } from './syncQueue';
@@ -49,9 +50,7 @@ export function resetSyncState(context: CycleContext): void {
   const incompleteStoryIds = getPullCursor(context).unlinkedStoryIds.filter(id => !stores.library.getRecord(id));
   const records = [...storyIds, ...incompleteStoryIds].flatMap(stores.library.listRecords);
 
-  stores.library.putRecords(
-    records.map(record => ({ ...record, version: 0, dirty: true, baseEntity: undefined, rejectionCode: undefined })),
-  );
+  stores.library.putRecords(records.map(record => ({ ...record, ...UNSYNCED })));
   for (const [storyId, removal] of listRemovals(stores, uid)) {
     stores.storyRemovals.setRow(storyId, { ...removal, isPending: true });
   }

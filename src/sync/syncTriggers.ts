@@ -1,4 +1,5 @@
 import type { Connectivity, Unsubscribe } from '../services/types';
+import { createDebouncer } from '../store/debouncer';
 import type { Stores } from '../store/stores';
 import type { SyncEngine } from './syncEngine';
 import { hasQueuedChanges } from './syncQueue';
@@ -25,33 +26,19 @@ export function subscribeToSyncTriggers(
   { stores, connectivity, engine, uid }: TriggerSources,
   startCycle: () => void,
 ): Unsubscribe {
-  let idleTimer: ReturnType<typeof setTimeout> | undefined;
-  let deadlineTimer: ReturnType<typeof setTimeout> | undefined;
+  const pushDebouncer = createDebouncer(pushSavedChanges, IDLE_PUSH_DELAY_MS, MAX_PUSH_DELAY_MS);
   let wasConnected: boolean | null | undefined;
 
-  function clearTimers(): void {
-    clearTimeout(idleTimer);
-    clearTimeout(deadlineTimer);
-    deadlineTimer = undefined;
-  }
-
   function pushSavedChanges(): void {
-    clearTimers();
     // After a failure the poll retries, so that typing does not defeat the backoff.
     if (engine.failures.getState().failureCount === 0 && hasQueuedChanges(stores, uid)) {
       startCycle();
     }
   }
 
-  function schedulePush(): void {
-    clearTimeout(idleTimer);
-    idleTimer = setTimeout(pushSavedChanges, IDLE_PUSH_DELAY_MS);
-    deadlineTimer ??= setTimeout(pushSavedChanges, MAX_PUSH_DELAY_MS);
-  }
-
   const cleanups = [
-    clearTimers,
-    stores.library.store.subscribe(schedulePush),
+    pushDebouncer.cancelCall,
+    stores.library.store.subscribe(pushDebouncer.scheduleCall),
     stores.storyStates.store.subscribe((states, previousStates) => {
       if (Object.entries(states).some(([id, { openedAt }]) => openedAt > (previousStates[id]?.openedAt ?? 0))) {
         startCycle();

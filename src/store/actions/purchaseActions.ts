@@ -12,7 +12,7 @@ import { isBlank } from '../../domain/text';
 import type { StoreTransaction } from '../../services/billing';
 import type { Stores } from '../stores';
 import { createId } from './entityActions';
-import { getAccount, storeAccount } from './sessionActions';
+import { findSignedOutOwner, getAccount, storeAccount } from './sessionActions';
 import { getStoryState, updateStoryState } from './storyActions';
 
 export function listPurchases({ purchases }: Stores): Purchase[] {
@@ -106,9 +106,8 @@ export function assignPurchaseToNewStory(stores: Stores, storyId: string): void 
 export function releaseUnusedPurchase(stores: Stores, storyId: string): void {
   stores.editors.flushEditors();
   const records = stores.library.store.getState()[storyId];
-  const ownerUid = records?.story.ownerUid;
   // While its owner is signed out only this device's copy is deleted, and the account's still needs the purchase.
-  if (!records || (ownerUid && ownerUid !== getAccount(stores)?.uid)) {
+  if (!records || findSignedOutOwner(stores, storyId)) {
     return;
   }
   if (records.chapters.every(({ entity }) => isBlank(entity.draft) && !stores.history.hasVersions(entity.id))) {

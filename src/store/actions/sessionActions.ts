@@ -8,6 +8,12 @@ export function getAccount({ session }: Stores): Account | null {
   return session.store.getState().account;
 }
 
+/** Returns the uid of the story's owner, if it has one and that account is not signed in. */
+export function findSignedOutOwner(stores: Stores, storyId: string): string | undefined {
+  const ownerUid = stores.library.store.getState()[storyId]?.story.ownerUid;
+  return ownerUid === getAccount(stores)?.uid ? undefined : ownerUid;
+}
+
 /** Caches an account that a route returned. Does nothing if it is unchanged or no longer signed in. */
 export function storeAccount(stores: Stores, account: Account): void {
   const cachedAccount = getAccount(stores);

@@ -3,7 +3,7 @@ import type { Stores } from '../stores';
 import type { StoryRemoval } from '../syncStores';
 import { copyStoryWithHistory, type IdMap } from './copyActions';
 import { movePurchase } from './purchaseActions';
-import { getAccount } from './sessionActions';
+import { findSignedOutOwner, getAccount } from './sessionActions';
 import { removeStoryFromDevice } from './storyActions';
 import { readLatestText, writeText } from './textActions';
 import { moveToTrash } from './trashActions';
@@ -59,8 +59,8 @@ export function purgeStory(stores: Stores, storyId: string): void {
 
 /** Moves a story to Trash. While its owner is signed out, the deletion applies to this device only. */
 export function trashStory(stores: Stores, storyId: string): void {
-  const ownerUid = getOwnerUid(stores, storyId);
-  if (ownerUid !== undefined && ownerUid !== getAccount(stores)?.uid) {
+  const ownerUid = findSignedOutOwner(stores, storyId);
+  if (ownerUid !== undefined) {
     stores.localDeletions.setRow(storyId, ownerUid);
   }
   moveToTrash(stores, 'story', storyId);
